@@ -1,0 +1,60 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { DehydratedState, InfiniteData } from '@tanstack/react-query';
+import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+
+type DehydratedQuery = DehydratedState['queries'][number];
+
+/** Increase this when a cached response changes shape, so that older caches are discarded. */
+const CACHE_VERSION = '1';
+const MAX_CACHE_AGE_MS = 30 * 24 * 60 * 60 * 1000;
+/** The cache is one AsyncStorage value, and Android cannot read a value above 2 MB. */
+const MAX_QUERY_COUNT = 100;
+
+/** Persists every query that has data, unless it sets `meta: { persist: false }`. */
+export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
+  persister: createAsyncStoragePersister({
+    storage: AsyncStorage,
+    key: 'basta.queryCache',
+    serialize: serializeCache,
+  }),
+  buster: CACHE_VERSION,
+  maxAge: MAX_CACHE_AGE_MS,
+  dehydrateOptions: {
+    shouldDehydrateQuery: (query) => query.state.data !== undefined && query.meta?.persist !== false,
+    shouldDehydrateMutation: () => false,
+  },
+};
+
+function serializeCache(client: PersistedClient): string {
+  const queries = [...client.clientState.queries]
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .slice(0, MAX_QUERY_COUNT)
+    .map(toStoredQuery);
+  return JSON.stringify({ ...client, clientState: { ...client.clientState, queries } });
+}
+
+/** A restored query shows its last data, without the error of a later refetch, and is stale. */
+function toStoredQuery(query: DehydratedQuery): DehydratedQuery {
+  const data = keepFirstPage(query.state.data);
+  return {
+    ...query,
+    state: {
+      ...query.state,
+      data,
+      status: 'success',
+      error: null,
+      fetchFailureReason: null,
+      isInvalidated: true,
+    },
+  };
+}
+
+function keepFirstPage(data: unknown): unknown {
+  if (!isInfiniteData(data)) return data;
+  return { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
+}
+
+function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pages' in data && 'pageParams' in data;
+}
