@@ -1,0 +1,50 @@
+/** Replaces the native side of the libraries that jest-expo does not cover. */
+import type * as Reanimated from 'react-native-reanimated';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const viewport = { x: 0, y: 0, width: 390, height: 844 };
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: () => viewport,
+    measureFirstChildLayout: () => viewport,
+    measureItemLayout: () => ({ ...viewport, height: 80 }),
+  };
+});
+
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+
+jest.mock('expo-network', () => {
+  const onlineState = { type: 'WIFI', isConnected: true, isInternetReachable: true };
+  return {
+    addNetworkStateListener: jest.fn(() => ({ remove: jest.fn() })),
+    getNetworkStateAsync: jest.fn(async () => onlineState),
+    useNetworkState: jest.fn(() => onlineState),
+  };
+});
+
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+
+jest.mock('react-native-reanimated', () => {
+  const reanimated = jest.requireActual<typeof Reanimated>('react-native-reanimated/mock');
+  return {
+    ...reanimated,
+    // The bottom sheet calls `get` and `set`, which only the mock of `useSharedValue` has.
+    makeMutable: reanimated.useSharedValue,
+    useReducedMotion: () => false,
+  };
+});
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('react-native-worklets', () =>
+  jest.requireActual('react-native-worklets/lib/module/mock'),
+);
