@@ -1,0 +1,3 @@
+export { getCurrencySymbol } from './currencies';
+export { formatPrice, formatPriceInput } from './formatPrice';
+export { parsePrice } from './parsePrice';
