@@ -1,0 +1,1 @@
+"""Uploaded photos: processing, storage, access control and cleanup."""

@@ -1,0 +1,1 @@
+"""The bundled gazetteer: place search, reverse lookup and country data."""
