@@ -1,6 +1,7 @@
 import { AxiosError } from 'axios';
-import i18next from 'i18next';
 import type { FieldValues, Path, UseFormSetError } from 'react-hook-form';
+
+import { i18n } from '@/lib/i18n';
 
 import type { Schemas } from './types';
 
@@ -60,11 +61,11 @@ export function getErrorMessage(error: unknown): string {
 }
 
 export function getErrorCodeMessage(code: string): string {
-  return translateCode(code, i18next.t('errors:unknown'));
+  return translateCode(code, i18n.t('errors:unknown'));
 }
 
 export function getFieldErrorMessage(code: string): string {
-  return translateCode(code, i18next.t('errors:invalid'));
+  return translateCode(code, i18n.t('errors:invalid'));
 }
 
 /**
@@ -91,9 +92,9 @@ export function applyFieldErrors<Values extends FieldValues>(
 
 /** General codes are in the `errors` namespace; a feature's are under its own `errors` key. */
 function translateCode(code: string, defaultValue: string): string {
-  const namespaces = Object.keys(i18next.getDataByLanguage(i18next.language) ?? {});
+  const namespaces = Object.keys(i18n.getDataByLanguage(i18n.language) ?? {});
   const featureKeys = namespaces.map((namespace) => `${namespace}:errors.${code}`);
-  return i18next.t([`errors:${code}`, ...featureKeys], { defaultValue });
+  return i18n.t([`errors:${code}`, ...featureKeys], { defaultValue });
 }
 
 function isErrorBody(data: unknown): data is ErrorBody {

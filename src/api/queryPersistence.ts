@@ -5,13 +5,23 @@ import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react
 
 type DehydratedQuery = DehydratedState['queries'][number];
 
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: {
+      /** False keeps the query out of the persisted cache. */
+      persist?: boolean;
+      /** Persists only this many items from the end of the query's array. */
+      maxPersistedItemCount?: number;
+    };
+  }
+}
+
 /** Increase this when a cached response changes shape, so that older caches are discarded. */
 const CACHE_VERSION = '1';
 const MAX_CACHE_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 /** The cache is one AsyncStorage value, and Android cannot read a value above 2 MB. */
 const MAX_QUERY_COUNT = 100;
 
-/** Persists every query that has data, unless it sets `meta: { persist: false }`. */
 export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
   persister: createAsyncStoragePersister({
     storage: AsyncStorage,
@@ -36,12 +46,11 @@ function serializeCache(client: PersistedClient): string {
 
 /** A restored query shows its last data, without the error of a later refetch, and is stale. */
 function toStoredQuery(query: DehydratedQuery): DehydratedQuery {
-  const data = keepFirstPage(query.state.data);
   return {
     ...query,
     state: {
       ...query.state,
-      data,
+      data: getStoredData(query),
       status: 'success',
       error: null,
       fetchFailureReason: null,
@@ -50,7 +59,10 @@ function toStoredQuery(query: DehydratedQuery): DehydratedQuery {
   };
 }
 
-function keepFirstPage(data: unknown): unknown {
+function getStoredData({ state: { data }, meta }: DehydratedQuery): unknown {
+  if (Array.isArray(data) && meta?.maxPersistedItemCount) {
+    return data.slice(-meta.maxPersistedItemCount);
+  }
   if (!isInfiniteData(data)) return data;
   return { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
 }

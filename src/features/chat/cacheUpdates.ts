@@ -1,0 +1,72 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { Message } from '@/api/conversations';
+import { emitClientEvent, type ServerEvents } from '@/api/socket';
+import { getAccount } from '@/features/session/sessionStore';
+
+import {
+  addMessages,
+  findListedConversation,
+  getCachedMessages,
+  restartQueries,
+  setUnreadTotal,
+  updateConversation,
+} from './chatCache';
+import { chatKeys } from './queryKeys';
+import { hideTypingIndicator } from './typingStore';
+
+export function applyNewMessage(queryClient: QueryClient, message: Message): void {
+  const { conversationId, sequenceNumber } = message;
+
+  addMessages(queryClient, conversationId, [message]);
+  updateConversation(queryClient, conversationId, ({ lastMessage }) =>
+    sequenceNumber >= (lastMessage?.sequenceNumber ?? 0) ? { lastMessage: message } : {},
+  );
+  if (!findListedConversation(queryClient, conversationId)) {
+    void restartQueries(queryClient, chatKeys.list);
+  }
+
+  if (message.senderId !== getAccount()?.id) {
+    hideTypingIndicator(conversationId);
+    emitClientEvent('message:delivered', { conversationId, sequenceNumber });
+  }
+}
+
+export function applyMessageUpdate(queryClient: QueryClient, message: Message): void {
+  const { id, conversationId } = message;
+
+  if (getCachedMessages(queryClient, conversationId).some((cached) => cached.id === id)) {
+    addMessages(queryClient, conversationId, [message]);
+  }
+  updateConversation(queryClient, conversationId, ({ lastMessage }) =>
+    lastMessage?.id === id ? { lastMessage: message } : {},
+  );
+}
+
+export function applyReceiptUpdate(
+  queryClient: QueryClient,
+  receipt: ServerEvents['receipt:update'],
+): void {
+  updateConversation(queryClient, receipt.conversationId, (conversation) => ({
+    deliveredSequenceNumber: Math.max(
+      conversation.deliveredSequenceNumber,
+      receipt.deliveredSequenceNumber,
+    ),
+    readSequenceNumber: Math.max(conversation.readSequenceNumber, receipt.readSequenceNumber),
+  }));
+}
+
+export function applyUnreadUpdate(
+  queryClient: QueryClient,
+  { conversationId, unreadCount, totalUnreadCount }: ServerEvents['unread:update'],
+): void {
+  updateConversation(queryClient, conversationId, () => ({ unreadCount }));
+  setUnreadTotal(queryClient, totalUnreadCount);
+}
+
+export function applyConversationListingUpdate(
+  queryClient: QueryClient,
+  { conversationId, listing }: ServerEvents['listing:update'],
+): void {
+  updateConversation(queryClient, conversationId, () => ({ listing }));
+}

@@ -1,0 +1,81 @@
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
+
+import type { Conversation, Message } from '@/api/conversations';
+
+import { findGapStart, mergeMessages } from './messageHistory';
+import { conversationListQuery, createConversationQuery, createMessagesQuery } from './queries';
+import { chatKeys } from './queryKeys';
+
+/** Returns the conversations of the loaded Chats pages. */
+export function getListedConversations(queryClient: QueryClient): Conversation[] {
+  const data = queryClient.getQueryData(conversationListQuery.queryKey);
+  return data?.pages.flatMap((page) => page.items) ?? [];
+}
+
+export function findListedConversation(
+  queryClient: QueryClient,
+  conversationId: string,
+): Conversation | undefined {
+  return getListedConversations(queryClient).find(({ id }) => id === conversationId);
+}
+
+export function getCachedMessages(queryClient: QueryClient, conversationId: string): Message[] {
+  return queryClient.getQueryData<Message[]>(chatKeys.messages(conversationId)) ?? [];
+}
+
+/** Adds `messages` to the history, and fetches the rest when it is unloaded or has a gap. */
+export function addMessages(
+  queryClient: QueryClient,
+  conversationId: string,
+  messages: Message[],
+): void {
+  const query = createMessagesQuery(conversationId);
+  const cachedMessages = queryClient.getQueryData(query.queryKey);
+  const mergedMessages = mergeMessages(cachedMessages ?? [], messages);
+
+  if (!cachedMessages || findGapStart(mergedMessages) !== undefined) {
+    void queryClient.prefetchQuery(query);
+  }
+  queryClient.setQueryData(query.queryKey, mergedMessages);
+}
+
+/** Changes a conversation in both places that cache it: its own query and the Chats list. */
+export function updateConversation(
+  queryClient: QueryClient,
+  conversationId: string,
+  getChanges: (conversation: Conversation) => Partial<Conversation>,
+): void {
+  const applyChanges = (conversation: Conversation): Conversation =>
+    conversation.id === conversationId
+      ? { ...conversation, ...getChanges(conversation) }
+      : conversation;
+
+  const { queryKey } = createConversationQuery(conversationId);
+  queryClient.setQueryData(queryKey, (conversation) => conversation && applyChanges(conversation));
+  queryClient.setQueryData(
+    conversationListQuery.queryKey,
+    (data) =>
+      data && {
+        ...data,
+        pages: data.pages.map((page) => ({ ...page, items: page.items.map(applyChanges) })),
+      },
+  );
+  refetchIfFetching(queryClient, queryKey);
+  refetchIfFetching(queryClient, chatKeys.list);
+}
+
+export function setUnreadTotal(queryClient: QueryClient, unreadTotal: number): void {
+  queryClient.setQueryData(chatKeys.unreadTotal, unreadTotal);
+  refetchIfFetching(queryClient, chatKeys.unreadTotal);
+}
+
+/** Refetches active queries. Unlike invalidation alone, it also restarts a query's first fetch. */
+export async function restartQueries(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
+/** A response that is in flight may predate a socket event, and would overwrite its update. */
+function refetchIfFetching(queryClient: QueryClient, queryKey: QueryKey): void {
+  if (queryClient.isFetching({ queryKey }) > 0) void restartQueries(queryClient, queryKey);
+}
