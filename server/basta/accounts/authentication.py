@@ -1,0 +1,42 @@
+"""Ties a token to its login session and member."""
+
+from typing import Any
+from uuid import UUID
+
+import flask_jwt_extended
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from basta.accounts.models import LoginSession, User
+from basta.core.authentication import jwt_manager
+from basta.core.database import get_session
+
+SESSION_CLAIM = "sid"
+
+
+def find_session_user(session: Session, login_session_id: UUID) -> User | None:
+    """Return the member, or None if the login session has been revoked."""
+    return session.scalar(
+        select(User).join(LoginSession).where(LoginSession.id == login_session_id)
+    )
+
+
+@jwt_manager.user_lookup_loader
+def load_token_user(_header: dict[str, Any], claims: dict[str, Any]) -> User | None:
+    return find_session_user(get_session(), UUID(claims[SESSION_CLAIM]))
+
+
+def get_current_user() -> User:
+    user: User = flask_jwt_extended.get_current_user()
+    return user
+
+
+def get_current_login_session_id() -> UUID:
+    return UUID(flask_jwt_extended.get_jwt()[SESSION_CLAIM])
+
+
+def create_access_token(login_session: LoginSession) -> str:
+    access_token: str = flask_jwt_extended.create_access_token(
+        str(login_session.user_id), additional_claims={SESSION_CLAIM: str(login_session.id)}
+    )
+    return access_token

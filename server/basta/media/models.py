@@ -1,0 +1,24 @@
+from typing import Literal
+from uuid import UUID
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from basta.core.models import Base, CreationTime, PrimaryKey, constrain_to_literal
+
+UploadPurpose = Literal["listing", "avatar", "message"]
+
+
+class Upload(Base):
+    """A stored photo and its thumbnail. The storage keys derive from `id`."""
+
+    __tablename__ = "uploads"
+    __table_args__ = (constrain_to_literal("purpose", UploadPurpose),)
+
+    id: Mapped[PrimaryKey]
+    # No foreign key: `users.avatar_id` refers to this table, and user rows are never deleted.
+    owner_id: Mapped[UUID] = mapped_column(index=True)
+    purpose: Mapped[UploadPurpose]
+    width: Mapped[int]
+    height: Mapped[int]
+    placeholder: Mapped[str]
+    created_at: Mapped[CreationTime]

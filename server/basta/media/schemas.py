@@ -1,0 +1,21 @@
+from basta.core.schemas import ResponseSchema
+from basta.media.models import Upload
+from basta.media.urls import build_photo_url, build_thumbnail_url
+
+
+class Photo(ResponseSchema):
+    url: str
+    thumbnail_url: str
+    placeholder: str
+    width: int
+    height: int
+
+
+def serialize_photo(upload: Upload) -> Photo:
+    return Photo(
+        url=build_photo_url(upload.id),
+        thumbnail_url=build_thumbnail_url(upload.id),
+        placeholder=upload.placeholder,
+        width=upload.width,
+        height=upload.height,
+    )
