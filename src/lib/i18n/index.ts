@@ -1,11 +1,10 @@
 // Hermes has no Intl.PluralRules; without it i18next loses the Arabic two, few and many forms.
-import '@formatjs/intl-getcanonicallocales/polyfill.js';
 import '@formatjs/intl-locale/polyfill.js';
 import '@formatjs/intl-pluralrules/polyfill-force.js';
 import '@formatjs/intl-pluralrules/locale-data/ar.js';
 import '@formatjs/intl-pluralrules/locale-data/en.js';
 
-import { createInstance, type FormatterModule } from 'i18next';
+import i18next, { type FormatterModule } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { isolateText, type TextDirection } from '../text';
@@ -20,7 +19,7 @@ const HOME_COUNTRY_CHANGED = 'homeCountryChanged';
 
 let homeCountryCode: string | null = null;
 
-export const i18n = createInstance();
+export const i18n = i18next;
 
 export function getLanguage(): Language {
   return i18n.language === 'ar' ? 'ar' : 'en';

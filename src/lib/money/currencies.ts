@@ -1,19 +1,8 @@
+import { code as findCurrency } from 'currency-codes';
+
 import { getLanguage } from '../i18n';
 
 const DEFAULT_EXPONENT = 2;
-
-/** The ISO 4217 exponents other than 2. `Intl` differs from the standard, for example for IQD. */
-const exponentGroups = [
-  { exponent: 0, codes: 'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX UYI VND VUV XAF XOF XPF' },
-  { exponent: 3, codes: 'BHD IQD JOD KWD LYD OMR TND' },
-  { exponent: 4, codes: 'CLF UYW' },
-];
-
-const exponents = new Map(
-  exponentGroups.flatMap(({ exponent, codes }) =>
-    codes.split(' ').map((code): [string, number] => [code, exponent]),
-  ),
-);
 
 const arabicSymbols: Partial<Record<string, string>> = {
   AED: 'د.إ',
@@ -39,9 +28,9 @@ const arabicSymbols: Partial<Record<string, string>> = {
   YER: 'ر.ي',
 };
 
-/** Returns the number of decimal places between the major and the minor unit. */
+/** Returns the ISO 4217 exponent. `Intl` differs from the standard, for example for IQD. */
 export function getCurrencyExponent(currency: string): number {
-  return exponents.get(currency) ?? DEFAULT_EXPONENT;
+  return findCurrency(currency)?.digits ?? DEFAULT_EXPONENT;
 }
 
 /** Returns the customary Arabic abbreviation in Arabic, and otherwise the ISO code. */

@@ -73,7 +73,8 @@ export const chat = {
     mapLabel: 'The location to share',
     send: 'Send location',
     permissionTitle: 'Location access is needed',
-    permissionMessage: 'Basta uses your location only to place the pin, and you check it before it is sent.',
+    permissionMessage:
+      'Basta uses your location only to place the pin, and you check it before it is sent.',
     allow: 'Allow location',
     openSettings: 'Open settings',
     unavailable: "Couldn't find your location. Check that location services are on.",

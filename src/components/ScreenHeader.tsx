@@ -1,0 +1,34 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { BackButton, type BackIcon } from './BackButton';
+import { Text } from './Text';
+
+interface ScreenHeaderProps {
+  title?: string;
+  trailing?: ReactNode;
+  backIcon?: BackIcon;
+  onBack?: () => void;
+}
+
+/** The header of a pushed screen. Both sides grow equally, which centres the title. */
+export function ScreenHeader({
+  title,
+  trailing,
+  backIcon,
+  onBack,
+}: ScreenHeaderProps): ReactElement {
+  return (
+    <View className="flex-row items-center gap-2 px-4 py-2">
+      <View className="min-w-11 flex-1 items-start">
+        <BackButton icon={backIcon} onPress={onBack} />
+      </View>
+      {title ? (
+        <Text role="heading" variant="heading" align="center" numberOfLines={2} className="shrink">
+          {title}
+        </Text>
+      ) : null}
+      <View className="min-w-11 flex-1 items-end">{trailing}</View>
+    </View>
+  );
+}

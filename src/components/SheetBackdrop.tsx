@@ -1,0 +1,17 @@
+import { BottomSheetBackdrop, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+export function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.55}
+      accessibilityLabel={t('close')}
+      accessibilityHint=""
+    />
+  );
+}
