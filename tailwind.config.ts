@@ -1,4 +1,3 @@
-import nativewindPreset from 'nativewind/preset';
 import type { Config } from 'tailwindcss';
 
 import { palettes } from './src/lib/theme/palettes';
@@ -10,7 +9,9 @@ const colors = Object.fromEntries(
 
 export default {
   content: { relative: true, files: ['./src/**/*.{ts,tsx}'] },
-  presets: [nativewindPreset],
+  // The preset has no type declarations, so it cannot be imported.
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {
     colors: { transparent: 'transparent', ...colors },

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useIsOnline } from '@/api/deviceState';
+import { useIsOnline } from '@/lib/useIsOnline';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
