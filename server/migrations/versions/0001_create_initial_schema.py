@@ -209,9 +209,165 @@ def upgrade() -> None:
         ["login_session_id"],
         unique=False,
     )
+    op.create_table(
+        "deals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("seller_id", sa.Uuid(), nullable=False),
+        sa.Column("buyer_id", sa.Uuid(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "status IN ('unconfirmed', 'confirmed', 'denied')", name=op.f("ck_deals_status")
+        ),
+        sa.CheckConstraint("seller_id <> buyer_id", name=op.f("ck_deals_distinct_members")),
+        sa.ForeignKeyConstraint(["buyer_id"], ["users.id"], name=op.f("fk_deals_buyer_id")),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"], ["conversations.id"], name=op.f("fk_deals_conversation_id")
+        ),
+        sa.ForeignKeyConstraint(["seller_id"], ["users.id"], name=op.f("fk_deals_seller_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_deals")),
+        sa.UniqueConstraint("conversation_id", name=op.f("uq_deals_conversation_id")),
+    )
+    op.create_index(op.f("ix_deals_buyer_id"), "deals", ["buyer_id"], unique=False)
+    op.create_index(op.f("ix_deals_seller_id"), "deals", ["seller_id"], unique=False)
+    op.create_table(
+        "offers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("countered_offer_id", sa.Uuid(), nullable=True),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("amount_minor", sa.BigInteger(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("payer", sa.Text(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("end_reason", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "end_reason IN ('listing_edited', 'listing_unavailable', 'listing_released', 'member_unavailable')",
+            name=op.f("ck_offers_end_reason"),
+        ),
+        sa.CheckConstraint("kind = 'swap' OR payer = 'buyer'", name=op.f("ck_offers_price_payer")),
+        sa.CheckConstraint("kind IN ('price', 'swap')", name=op.f("ck_offers_kind")),
+        sa.CheckConstraint("payer IN ('buyer', 'seller')", name=op.f("ck_offers_payer")),
+        sa.CheckConstraint(
+            "status IN ('pending', 'accepted', 'completed', 'declined', 'countered', 'withdrawn', 'invalidated', 'cancelled')",
+            name=op.f("ck_offers_status"),
+        ),
+        sa.CheckConstraint("amount_minor >= 0", name=op.f("ck_offers_amount_sign")),
+        sa.CheckConstraint("sender_id <> recipient_id", name=op.f("ck_offers_distinct_members")),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"], ["conversations.id"], name=op.f("fk_offers_conversation_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["countered_offer_id"], ["offers.id"], name=op.f("fk_offers_countered_offer_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["recipient_id"], ["users.id"], name=op.f("fk_offers_recipient_id")
+        ),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_offers_sender_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_offers")),
+        sa.UniqueConstraint(
+            "conversation_id",
+            "sender_id",
+            "client_id",
+            name=op.f("uq_offers_conversation_id_sender_id_client_id"),
+        ),
+        sa.UniqueConstraint("id", "status", name=op.f("uq_offers_id_status")),
+    )
+    op.create_index(op.f("ix_offers_recipient_id"), "offers", ["recipient_id"], unique=False)
+    op.create_index(op.f("ix_offers_sender_id"), "offers", ["sender_id"], unique=False)
+    op.create_index(
+        "uq_offers_open_conversation_id",
+        "offers",
+        ["conversation_id"],
+        unique=True,
+        postgresql_where=sa.text("status IN ('pending', 'accepted')"),
+    )
+    op.create_table(
+        "offer_items",
+        sa.Column("offer_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("offer_status", sa.Text(), nullable=False),
+        sa.Column("listing_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint("position BETWEEN 0 AND 3", name=op.f("ck_offer_items_position")),
+        sa.ForeignKeyConstraint(
+            ["listing_id"], ["listings.id"], name=op.f("fk_offer_items_listing_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["offer_id", "offer_status"],
+            ["offers.id", "offers.status"],
+            name=op.f("fk_offer_items_offer_id_offer_status"),
+            onupdate="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["photo_id"], ["uploads.id"], name=op.f("fk_offer_items_photo_id")),
+        sa.PrimaryKeyConstraint("offer_id", "position", name=op.f("pk_offer_items")),
+        sa.UniqueConstraint(
+            "listing_id", "offer_id", name=op.f("uq_offer_items_listing_id_offer_id")
+        ),
+    )
+    op.create_index(op.f("ix_offer_items_photo_id"), "offer_items", ["photo_id"], unique=False)
+    op.create_index(
+        "uq_offer_items_accepted_listing_id",
+        "offer_items",
+        ["listing_id"],
+        unique=True,
+        postgresql_where=sa.text("offer_status = 'accepted'"),
+    )
+    op.create_table(
+        "reviews",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("deal_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column("rating", sa.Integer(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("author_id <> subject_id", name=op.f("ck_reviews_distinct_members")),
+        sa.CheckConstraint("rating BETWEEN 1 AND 5", name=op.f("ck_reviews_rating")),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_reviews_author_id")),
+        sa.ForeignKeyConstraint(["deal_id"], ["deals.id"], name=op.f("fk_reviews_deal_id")),
+        sa.ForeignKeyConstraint(["subject_id"], ["users.id"], name=op.f("fk_reviews_subject_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reviews")),
+        sa.UniqueConstraint("deal_id", "author_id", name=op.f("uq_reviews_deal_id_author_id")),
+    )
+    op.create_index(op.f("ix_reviews_author_id"), "reviews", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_reviews_subject_id_created_at_id"),
+        "reviews",
+        ["subject_id", "created_at", "id"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_reviews_subject_id_created_at_id"), table_name="reviews")
+    op.drop_index(op.f("ix_reviews_author_id"), table_name="reviews")
+    op.drop_table("reviews")
+    op.drop_index(
+        "uq_offer_items_accepted_listing_id",
+        table_name="offer_items",
+        postgresql_where=sa.text("offer_status = 'accepted'"),
+    )
+    op.drop_index(op.f("ix_offer_items_photo_id"), table_name="offer_items")
+    op.drop_table("offer_items")
+    op.drop_index(
+        "uq_offers_open_conversation_id",
+        table_name="offers",
+        postgresql_where=sa.text("status IN ('pending', 'accepted')"),
+    )
+    op.drop_index(op.f("ix_offers_sender_id"), table_name="offers")
+    op.drop_index(op.f("ix_offers_recipient_id"), table_name="offers")
+    op.drop_table("offers")
+    op.drop_index(op.f("ix_deals_seller_id"), table_name="deals")
+    op.drop_index(op.f("ix_deals_buyer_id"), table_name="deals")
+    op.drop_table("deals")
     op.drop_index(op.f("ix_socket_connections_login_session_id"), table_name="socket_connections")
     op.drop_table("socket_connections")
     op.drop_index(op.f("ix_listing_photos_upload_id"), table_name="listing_photos")
