@@ -12,6 +12,7 @@ from basta.core.database import open_transaction, register_database
 from basta.core.dependencies import Dependencies
 from basta.core.error_handlers import register_error_handlers
 from basta.core.features import import_feature_modules
+from basta.core.json_provider import PydanticJsonProvider
 from basta.core.mail import Mailer, register_mail
 from basta.core.rate_limits import register_rate_limits
 from basta.core.realtime import create_socketio
@@ -42,8 +43,7 @@ def create_app(settings: Settings, *, storage: Storage, mailer: Mailer) -> APIFl
         AUTO_404_RESPONSE=False,
         AUTO_VALIDATION_ERROR_RESPONSE=False,
     )
-    app.json.ensure_ascii = False  # type: ignore[attr-defined]
-    app.json.sort_keys = False  # type: ignore[attr-defined]
+    app.json = PydanticJsonProvider(app)
     app.extensions["dependencies"] = Dependencies(settings, storage, mailer)
 
     register_request_logging(app)

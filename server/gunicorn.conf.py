@@ -1,0 +1,9 @@
+"""Gunicorn reads this file by default. It also reads PORT and WEB_CONCURRENCY (process count)."""
+
+wsgi_app = "basta.production:app"
+# Do not set `preload_app`: psycopg must be imported after gevent patches the worker.
+worker_class = "gevent"
+worker_connections = 10_000
+# Requests in progress get this many seconds after SIGTERM. Apps then reconnect their sockets.
+graceful_timeout = 10
+keepalive = 75
