@@ -1,6 +1,9 @@
 """Creates, migrates and drops databases for development, tests and benchmarks."""
 
 import os
+import secrets
+from collections.abc import Iterator
+from contextlib import contextmanager
 from pathlib import Path
 
 import psycopg
@@ -53,3 +56,14 @@ def build_alembic_config(database_url: str) -> Config:
 
 def migrate_database(database_url: str, revision: str = "head") -> None:
     command.upgrade(build_alembic_config(database_url), revision)
+
+
+@contextmanager
+def create_temporary_database() -> Iterator[str]:
+    """Yield the URL of an empty database, and drop it afterwards."""
+    database_url = build_database_url(f"basta_test_{secrets.token_hex(4)}")
+    create_database(database_url)
+    try:
+        yield database_url
+    finally:
+        drop_database(database_url)

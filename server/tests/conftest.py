@@ -40,9 +40,7 @@ hypothesis.settings.load_profile("seeded")
 
 @pytest.fixture(scope="session")
 def shared_app(tmp_path_factory):
-    database_url = databases.build_database_url(f"basta_test_{secrets.token_hex(4)}")
-    databases.create_database(database_url)
-    try:
+    with databases.create_temporary_database() as database_url:
         databases.migrate_database(database_url)
         with databases.connect_to_server(database_url) as connection:
             name = databases.get_database_name(database_url)
@@ -54,8 +52,6 @@ def shared_app(tmp_path_factory):
         )
         yield app
         app.extensions["engine"].dispose()
-    finally:
-        databases.drop_database(database_url)
 
 
 @pytest.fixture

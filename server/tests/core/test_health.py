@@ -1,4 +1,4 @@
-from tests.support.network import find_free_port
+from dev.network import find_free_port
 
 
 def test_health_answers_without_a_token(guest):

@@ -1,0 +1,19 @@
+import time
+from collections.abc import Callable
+from typing import TypeVar
+
+Result = TypeVar("Result")
+
+POLL_INTERVAL_SECONDS = 0.02
+
+
+def wait_until(
+    get_result: Callable[[], Result | None], description: str, timeout_seconds: float = 60
+) -> Result:
+    """Poll `get_result` and return its first truthy result."""
+    deadline = time.monotonic() + timeout_seconds
+    while not (result := get_result()):
+        if time.monotonic() > deadline:
+            raise TimeoutError(f"Timed out after {timeout_seconds} s waiting until {description}")
+        time.sleep(POLL_INTERVAL_SECONDS)
+    return result
