@@ -2,14 +2,17 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, UniqueConstraint
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, UniqueConstraint, event, text
 from sqlalchemy.dialects.postgresql import TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from basta.accounts.models import User
 from basta.core.clock import get_current_time
+from basta.core.geo import Point
 from basta.core.models import Base, CreationTime, PrimaryKey, constrain_to_literal
+from basta.listings.public_point import compute_public_point
 from basta.media.models import Upload
+from basta.search.terms import build_search_vector
 
 Category = Literal[
     "electronics", "home", "clothing", "books", "toys", "sports", "vehicles-parts", "other"
@@ -17,6 +20,8 @@ Category = Literal[
 Condition = Literal["new", "like-new", "good", "fair"]
 ListingType = Literal["sale", "exchange", "both"]
 ListingStatus = Literal["active", "reserved", "completed", "archived"]
+
+IS_ACTIVE = text("status = 'active'")
 
 
 class Listing(Base):
@@ -29,7 +34,23 @@ class Listing(Base):
         CheckConstraint("price_minor >= 0", name="price_sign"),
         CheckConstraint("(price_minor IS NULL) = (type = 'exchange')", name="price_presence"),
         CheckConstraint("(wants IS NULL) = (type = 'sale')", name="wants_presence"),
+        CheckConstraint("status <> 'active' OR counterparty_id IS NULL", name="counterparty"),
         UniqueConstraint("owner_id", "client_id"),
+        Index("ix_listings_owner", "owner_id", "status", "created_at", "id"),
+        # Browse filters on every column of this index, so a scan of it skips the table.
+        Index(
+            "ix_listings_active_newest",
+            *("created_at", "id", "public_lat", "public_lng"),
+            *("category", "type", "price_minor", "currency", "owner_id"),
+            postgresql_where=IS_ACTIVE,
+        ),
+        Index("ix_listings_active_point", "public_lat", "public_lng", postgresql_where=IS_ACTIVE),
+        Index(
+            "ix_listings_active_text",
+            "search_vector",
+            postgresql_using="gin",
+            postgresql_where=IS_ACTIVE,
+        ),
     )
 
     id: Mapped[PrimaryKey]
@@ -59,6 +80,14 @@ class Listing(Base):
     photos: Mapped[list["ListingPhoto"]] = relationship(
         order_by="ListingPhoto.position", cascade="all, delete-orphan"
     )
+    cover: Mapped["ListingPhoto | None"] = relationship(
+        primaryjoin="and_(Listing.id == ListingPhoto.listing_id, ListingPhoto.position == 0)",
+        viewonly=True,
+    )
+
+    @property
+    def public_point(self) -> Point:
+        return Point(self.public_lat, self.public_lng)
 
 
 class ListingPhoto(Base):
@@ -73,3 +102,11 @@ class ListingPhoto(Base):
     upload_id: Mapped[UUID] = mapped_column(ForeignKey("uploads.id"), index=True)
 
     upload: Mapped[Upload] = relationship(lazy="joined", innerjoin=True)
+
+
+@event.listens_for(Listing, "before_insert")
+@event.listens_for(Listing, "before_update")
+def derive_columns(_mapper: object, _connection: object, listing: Listing) -> None:
+    """Keep the public point and the search vector in step with the columns they derive from."""
+    listing.public_lat, listing.public_lng = compute_public_point(Point(listing.lat, listing.lng))
+    listing.search_vector = build_search_vector(listing.title, listing.description)

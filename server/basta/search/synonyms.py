@@ -46,7 +46,7 @@ class Segment:
 
 class SynonymTable:
     def __init__(self, concepts: Sequence[Concept]) -> None:
-        self.concepts = concepts
+        self.concepts_by_name = {concept.name: concept for concept in concepts}
         self._entries_by_first_word: dict[str, list[tuple[Phrase, Concept]]] = defaultdict(list)
         for concept in concepts:
             for phrase in concept.phrases:
@@ -95,18 +95,20 @@ def parse_synonym_table(source: str) -> SynonymTable:
         if line.startswith("["):
             kind = ConceptKind(line.strip("[]"))
             continue
-        parent_name, _, phrase_list = (part.strip() for part in line.rpartition(">"))
+        parent_list, _, phrase_list = line.rpartition(">")
+        parent_names = [name.strip() for name in parent_list.split("+") if name]
         texts = [text.strip() for text in phrase_list.split(",")]
         phrases = tuple(dict.fromkeys(tuple(extract_words(text)) for text in texts))
         if not all(phrases):
             raise ValueError(f"Line {line_number} has an empty phrase")
         if texts[0] in concepts_by_name:
             raise ValueError(f"Line {line_number} repeats the concept name {texts[0]!r}")
-        if parent_name and parent_name not in concepts_by_name:
-            raise ValueError(f"Line {line_number} names the undefined parent {parent_name!r}")
-        concept = concepts_by_name[texts[0]] = Concept(texts[0], kind, phrases)
-        if parent_name:
+        concept = Concept(texts[0], kind, phrases)
+        for parent_name in parent_names:
+            if parent_name not in concepts_by_name:
+                raise ValueError(f"Line {line_number} names the undefined parent {parent_name!r}")
             concepts_by_name[parent_name].children.append(concept)
+        concepts_by_name[concept.name] = concept
     return SynonymTable(list(concepts_by_name.values()))
 
 

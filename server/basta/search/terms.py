@@ -31,20 +31,15 @@ def build_search_query(text: str) -> str:
     matches nothing.
     """
     segments = load_synonym_table().segment_words(extract_words(text))
-    return join_all(
-        build_segment_query(segment, matches_prefix=index == len(segments) - 1)
+    return _join_all(
+        _build_segment_query(segment, matches_prefix=index == len(segments) - 1)
         for index, segment in enumerate(segments)
     )
 
 
-def build_segment_query(segment: Segment, *, matches_prefix: bool = False) -> str:
-    """Return a `tsquery` literal for the words of `segment` and for its synonyms."""
-    *leading_words, last_word = segment.words
-    if leading_words:
-        word_queries = [_build_word_query(word, matches_prefix=False) for word in leading_words]
-        word_queries.append(_build_word_query(last_word, matches_prefix=matches_prefix))
-        return join_any([join_all(word_queries), *_expand_concepts(segment.concepts)])
-    return _build_word_query(last_word, matches_prefix=matches_prefix)
+def build_concept_query(concepts: Iterable[Concept]) -> str:
+    """Return a `tsquery` literal for any phrase of `concepts` or of a narrower concept."""
+    return _join_any(_expand_concepts(concepts))
 
 
 def match_search_query(vector: TextExpression, query: TextExpression) -> ColumnElement[bool]:
@@ -52,11 +47,21 @@ def match_search_query(vector: TextExpression, query: TextExpression) -> ColumnE
     return cast(vector, TSVECTOR).bool_op("@@")(cast(query, TSQUERY))
 
 
-def join_all(queries: Iterable[str]) -> str:
+def _build_segment_query(segment: Segment, *, matches_prefix: bool) -> str:
+    *leading_words, last_word = segment.words
+    last_word_query = _build_word_query(last_word, matches_prefix=matches_prefix)
+    if not leading_words:
+        return last_word_query
+    leading_queries = [_build_word_query(word, matches_prefix=False) for word in leading_words]
+    phrase_query = _join_all([*leading_queries, last_word_query])
+    return _join_any([phrase_query, *_expand_concepts(segment.concepts)])
+
+
+def _join_all(queries: Iterable[str]) -> str:
     return " & ".join(f"({query})" for query in queries)
 
 
-def join_any(queries: Iterable[str]) -> str:
+def _join_any(queries: Iterable[str]) -> str:
     return " | ".join(dict.fromkeys(queries))
 
 
@@ -67,7 +72,7 @@ def _build_word_query(word: str, *, matches_prefix: bool) -> str:
         for form in sorted(build_word_forms(word))
     ]
     [segment] = load_synonym_table().segment_words([word])
-    return join_any([*forms, *_expand_concepts(segment.concepts)])
+    return _join_any([*forms, *_expand_concepts(segment.concepts)])
 
 
 def _expand_concepts(concepts: Iterable[Concept]) -> list[str]:

@@ -112,6 +112,9 @@ def upgrade() -> None:
             "condition IN ('new', 'like-new', 'good', 'fair')", name=op.f("ck_listings_condition")
         ),
         sa.CheckConstraint(
+            "status <> 'active' OR counterparty_id IS NULL", name=op.f("ck_listings_counterparty")
+        ),
+        sa.CheckConstraint(
             "status IN ('active', 'reserved', 'completed', 'archived')",
             name=op.f("ck_listings_status"),
         ),
@@ -123,6 +126,41 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_listings_owner_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_listings")),
         sa.UniqueConstraint("owner_id", "client_id", name=op.f("uq_listings_owner_id_client_id")),
+    )
+    op.create_index(
+        "ix_listings_active_newest",
+        "listings",
+        [
+            "created_at",
+            "id",
+            "public_lat",
+            "public_lng",
+            "category",
+            "type",
+            "price_minor",
+            "currency",
+            "owner_id",
+        ],
+        unique=False,
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.create_index(
+        "ix_listings_active_point",
+        "listings",
+        ["public_lat", "public_lng"],
+        unique=False,
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.create_index(
+        "ix_listings_active_text",
+        "listings",
+        ["search_vector"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.create_index(
+        "ix_listings_owner", "listings", ["owner_id", "status", "created_at", "id"], unique=False
     )
     op.create_table(
         "login_sessions",
@@ -376,6 +414,23 @@ def downgrade() -> None:
     op.drop_table("preferences")
     op.drop_index(op.f("ix_login_sessions_user_id"), table_name="login_sessions")
     op.drop_table("login_sessions")
+    op.drop_index("ix_listings_owner", table_name="listings")
+    op.drop_index(
+        "ix_listings_active_text",
+        table_name="listings",
+        postgresql_using="gin",
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.drop_index(
+        "ix_listings_active_point",
+        table_name="listings",
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.drop_index(
+        "ix_listings_active_newest",
+        table_name="listings",
+        postgresql_where=sa.text("status = 'active'"),
+    )
     op.drop_table("listings")
     op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
     op.drop_table("blocks")

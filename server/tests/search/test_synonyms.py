@@ -42,7 +42,7 @@ def test_malformed_line_is_reported(source: str, expected_message: str) -> None:
 
 
 def test_bundled_table_has_at_least_300_goods_and_brands() -> None:
-    concepts = load_synonym_table().concepts
+    concepts = load_synonym_table().concepts_by_name.values()
 
     assert sum(concept.kind != ConceptKind.ATTRIBUTE for concept in concepts) >= 300
 
@@ -50,7 +50,7 @@ def test_bundled_table_has_at_least_300_goods_and_brands() -> None:
 def test_every_bundled_concept_has_both_languages() -> None:
     monolingual_names = [
         concept.name
-        for concept in load_synonym_table().concepts
+        for concept in load_synonym_table().concepts_by_name.values()
         if len({phrase[0].isascii() for phrase in concept.phrases}) == 1
     ]
 

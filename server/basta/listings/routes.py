@@ -1,0 +1,22 @@
+from apiflask import APIBlueprint
+
+from basta.accounts.authentication import get_current_user
+from basta.core.database import get_session
+from basta.listings.browse import browse_listings, resolve_point
+from basta.listings.schemas import BrowseQuery, ListingPage, serialize_card_from
+
+blueprint = APIBlueprint("listings", __name__)
+
+
+@blueprint.get("/listings")
+@blueprint.input(BrowseQuery, location="query", arg_name="query")
+@blueprint.output(ListingPage)
+def list_nearby_listings(query: BrowseQuery) -> ListingPage:
+    """List the active listings within the radius, newest first."""
+    viewer = get_current_user()
+    center = resolve_point(viewer, query.lat, query.lng)
+    page = browse_listings(get_session(), viewer, center, query)
+    return ListingPage(
+        items=[serialize_card_from(listing, center) for listing in page.rows],
+        next_cursor=page.next_cursor,
+    )
