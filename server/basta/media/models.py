@@ -1,6 +1,7 @@
 from typing import Literal
 from uuid import UUID
 
+from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from basta.core.models import Base, CreationTime, PrimaryKey, constrain_to_literal
@@ -22,3 +23,20 @@ class Upload(Base):
     height: Mapped[int]
     placeholder: Mapped[str]
     created_at: Mapped[CreationTime]
+
+    @property
+    def is_private(self) -> bool:
+        return self.purpose == "message"
+
+
+class UploadGrant(Base):
+    """Lets a member other than the owner load a private upload."""
+
+    __tablename__ = "upload_grants"
+
+    upload_id: Mapped[UUID] = mapped_column(
+        ForeignKey("uploads.id", ondelete="CASCADE"), primary_key=True
+    )
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True
+    )

@@ -1,6 +1,13 @@
-from basta.core.schemas import ResponseSchema
-from basta.media.models import Upload
+from apiflask.fields import UploadFile
+
+from basta.core.schemas import ResponseSchema, Schema
+from basta.media.models import Upload, UploadPurpose
 from basta.media.urls import build_photo_url, build_thumbnail_url
+
+
+class UploadRequest(Schema):
+    file: UploadFile
+    purpose: UploadPurpose = "listing"
 
 
 class Photo(ResponseSchema):

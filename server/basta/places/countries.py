@@ -38,12 +38,12 @@ def get_country_name(country_code: str, language: str) -> str:
     return str(Locale(language).territories[country_code])
 
 
-def infer_country_code(time_zone: str | None, region_code: str | None) -> str:
+def infer_country_code(time_zone: str, region_code: str) -> str:
     """Returns the country that a device is most likely in.
 
     `time_zone` comes first: many phones in Arab countries have the region US or GB.
     """
-    time_zone_country = get_global("zone_territories").get(time_zone or "")
+    time_zone_country = get_global("zone_territories").get(time_zone)
     known_countries = _group_places_by_country()
     candidates = (time_zone_country, region_code)
     return next((code for code in candidates if code in known_countries), DEFAULT_COUNTRY_CODE)

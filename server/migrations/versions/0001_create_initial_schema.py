@@ -189,6 +189,22 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_preferences")),
     )
     op.create_table(
+        "upload_grants",
+        sa.Column("upload_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["upload_id"],
+            ["uploads.id"],
+            name=op.f("fk_upload_grants_upload_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_upload_grants_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("upload_id", "user_id", name=op.f("pk_upload_grants")),
+    )
+    op.create_index(op.f("ix_upload_grants_user_id"), "upload_grants", ["user_id"], unique=False)
+    op.create_table(
         "conversations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("listing_id", sa.Uuid(), nullable=False),
@@ -411,6 +427,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_listing_photos_upload_id"), table_name="listing_photos")
     op.drop_table("listing_photos")
     op.drop_table("conversations")
+    op.drop_index(op.f("ix_upload_grants_user_id"), table_name="upload_grants")
+    op.drop_table("upload_grants")
     op.drop_table("preferences")
     op.drop_index(op.f("ix_login_sessions_user_id"), table_name="login_sessions")
     op.drop_table("login_sessions")

@@ -1,0 +1,74 @@
+from pydantic import Field
+
+from basta.core.fields import Latitude, Longitude, SingleLineText
+from basta.core.geo import Point
+from basta.core.pagination import Page
+from basta.core.schemas import ResponseSchema, Schema
+from basta.places import gazetteer
+from basta.places.countries import CountryExtent, get_country_currency, get_country_name
+
+
+class PlaceSearchQuery(Schema):
+    q: SingleLineText = Field(max_length=100)
+    lat: Latitude | None = None
+    lng: Longitude | None = None
+
+    @property
+    def origin(self) -> Point | None:
+        return None if self.lat is None or self.lng is None else Point(self.lat, self.lng)
+
+
+class NearestPlaceQuery(Schema):
+    lat: Latitude
+    lng: Longitude
+
+
+class CountryQuery(Schema):
+    time_zone: SingleLineText = Field(default="", max_length=64)
+    region_code: SingleLineText = Field(default="", max_length=8)
+
+
+class Place(ResponseSchema):
+    name: str
+    name_ar: str
+    country_code: str
+    country_name: str
+    country_name_ar: str
+    currency: str
+    lat: float
+    lng: float
+
+
+class PlaceList(Page[Place]):
+    pass
+
+
+class Country(ResponseSchema):
+    """A map view of `spanKm` around `lat` and `lng` shows the country."""
+
+    lat: float
+    lng: float
+    span_km: float
+    largest_place: Place
+
+
+def serialize_place(place: gazetteer.Place) -> Place:
+    return Place(
+        name=place.name,
+        name_ar=place.name_ar,
+        country_code=place.country_code,
+        country_name=get_country_name(place.country_code, "en"),
+        country_name_ar=get_country_name(place.country_code, "ar"),
+        currency=get_country_currency(place.country_code),
+        lat=place.lat,
+        lng=place.lng,
+    )
+
+
+def serialize_country(extent: CountryExtent) -> Country:
+    return Country(
+        lat=extent.center.lat,
+        lng=extent.center.lng,
+        span_km=extent.span_km,
+        largest_place=serialize_place(extent.largest_place),
+    )
