@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type ScrollViewProps } from 'react-native';
 
 import { Button, type ButtonAction } from './Button';
 import { OrbitIllustration, type OrbitIllustrationProps } from './OrbitIllustration';
 import { Text } from './Text';
 
-interface EmptyStateProps extends OrbitIllustrationProps {
+interface EmptyStateProps extends OrbitIllustrationProps, Pick<ScrollViewProps, 'refreshControl'> {
   title: string;
   message: string;
   action?: ButtonAction;
@@ -18,10 +18,12 @@ export function EmptyState({
   message,
   action,
   secondaryAction,
+  refreshControl,
   ...illustrationProps
 }: EmptyStateProps): ReactElement {
   return (
     <ScrollView
+      refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="grow items-center justify-center px-8 pb-10 pt-4"
     >

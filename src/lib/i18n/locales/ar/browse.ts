@@ -1,1 +1,30 @@
-export const browse = {};
+export const browse = {
+  within: 'ضمن {{distance}} من',
+  changeLocation: 'تغيير الموقع، الآن ضمن {{distance}} من {{place}}',
+  search: 'ابحث بالقرب منك',
+  recentSearches: 'بحثت مؤخرًا عن',
+  clearRecent: 'مسح',
+  allCategories: 'الكل',
+  filters: {
+    title: 'تصفية النتائج',
+    reset: 'إعادة الضبط',
+    type: 'النوع',
+    types: { any: 'الكل', sale: 'بيع', exchange: 'مقايضة', both: 'كلاهما' },
+    category: 'الفئة',
+    maxPrice: 'أعلى سعر',
+    noMaxPrice: 'بلا حد',
+    apply: 'اعرض النتائج',
+  },
+  empty: {
+    title: 'لا شيء بالقرب منك بعد',
+    message: 'وسّع نطاق البحث قليلًا، أو كن أول من يعرض غرضًا هنا.',
+    widen: 'وسّع النطاق إلى {{distance}}',
+    changeLocation: 'غيّر الموقع',
+  },
+  noResults: {
+    title: 'لا نتائج',
+    searchMessage: 'لم نجد «{{text}}» ضمن {{distance}}.',
+    filterMessage: 'لم نجد ما يطابق اختياراتك ضمن {{distance}}.',
+    clear: 'اعرض كل الإعلانات',
+  },
+};

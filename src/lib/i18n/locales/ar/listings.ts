@@ -1,1 +1,91 @@
-export const listings = {};
+export const listings = {
+  categories: {
+    electronics: 'إلكترونيات',
+    home: 'المنزل',
+    clothing: 'ملابس',
+    books: 'كتب',
+    toys: 'ألعاب',
+    sports: 'رياضة',
+    'vehicles-parts': 'قطع مركبات',
+    other: 'أخرى',
+  },
+  conditions: { new: 'جديد', 'like-new': 'شبه جديد', good: 'جيد', fair: 'مقبول' },
+  types: { sale: 'للبيع', exchange: 'مقايضة', both: 'بيع أو مقايضة' },
+  statuses: { active: 'معروض', reserved: 'محجوز', completed: 'مكتمل', archived: 'مؤرشف' },
+  postItem: 'اعرض غرضًا',
+  detail: {
+    wants: 'المطلوب في المقابل',
+    memberSince: 'عضو منذ {{date}}',
+    near: 'قرب {{place}}',
+    chat: 'راسل البائع',
+    openChat: 'افتح المحادثة',
+    reserved: 'هذا الغرض محجوز.',
+    reservedForYou: 'هذا الغرض محجوز لك.',
+    reservedByYou: 'محجوز، ولا يظهر في التصفّح.',
+    completed: 'وجد هذا الغرض بيتًا جديدًا.',
+    archived: 'أُزيل هذا الإعلان.',
+  },
+  unavailable: {
+    title: 'لم يعد متوفرًا',
+    message: 'بِيع هذا الغرض أو تمّت مقايضته أو أُزيل إعلانه.',
+    action: 'تصفّح ما حولك',
+  },
+  mine: {
+    title: 'إعلاناتي',
+    statusLabel: 'الحالة',
+    noChats: 'لا محادثات بعد',
+    chatCount_zero: 'لا محادثات',
+    chatCount_one: 'محادثة واحدة',
+    chatCount_two: 'محادثتان',
+    chatCount_few: '{{count}} محادثات',
+    chatCount_many: '{{count}} محادثة',
+    chatCount_other: '{{count}} محادثة',
+    more: 'خيارات أخرى للإعلان {{title}}',
+    empty: {
+      active: {
+        title: 'بسطتك فارغة',
+        message: 'صوّر غرضًا لم تعد تستخدمه، فقد يحتاجه أحد جيرانك.',
+      },
+      reserved: {
+        title: 'لا أغراض محجوزة',
+        message: 'تجد هنا الأغراض التي تحجزها لأحدهم.',
+      },
+      completed: {
+        title: 'لا صفقات بعد',
+        message: 'تجد هنا ما بعته أو قايضت به.',
+      },
+      archived: {
+        title: 'الأرشيف فارغ',
+        message: 'يُحفظ الإعلان المحذوف هنا إذا كانت عليه محادثات أو عروض.',
+      },
+    },
+  },
+  actions: { active: 'إلغاء الحجز', reserved: 'حجز الغرض', completed: 'إتمام الصفقة' },
+  statusSheet: {
+    reserved: {
+      title: 'هل تريد حجز هذا الغرض؟',
+      message: 'لن يظهر في التصفّح حتى تلغي الحجز.',
+      question: 'لمن تحجزه؟',
+      confirm: 'احجز',
+    },
+    completed: {
+      title: 'هل بعته أو قايضت به؟',
+      message: 'سيختفي من التصفّح نهائيًا وتُغلق عروضه المفتوحة. لا يمكن التراجع عن ذلك.',
+      question: 'من حصل عليه؟',
+      confirm: 'تمّت الصفقة',
+    },
+    someoneElse: 'شخص آخر',
+  },
+  statusChanged: {
+    active: 'عاد الإعلان إلى التصفّح',
+    reserved: 'تم حجز الغرض',
+    completed: 'اكتملت الصفقة',
+  },
+  deleteSheet: {
+    title: 'هل تريد حذف هذا الإعلان؟',
+    message:
+      'سيختفي من التصفّح ولن تتمكن من استعادته. إذا كانت عليه محادثات أو عروض فسينتقل إلى الأرشيف لتبقى متاحة.',
+    confirm: 'احذف الإعلان',
+    done: 'تم حذف الإعلان',
+  },
+};

@@ -1,1 +1,30 @@
-export const browse = {};
+export const browse = {
+  within: 'Within {{distance}} of',
+  changeLocation: 'Change location, now within {{distance}} of {{place}}',
+  search: 'Search nearby',
+  recentSearches: 'Recent searches',
+  clearRecent: 'Clear',
+  allCategories: 'All',
+  filters: {
+    title: 'Filters',
+    reset: 'Reset',
+    type: 'Type',
+    types: { any: 'Any', sale: 'Sale', exchange: 'Swap', both: 'Both' },
+    category: 'Category',
+    maxPrice: 'Maximum price',
+    noMaxPrice: 'No limit',
+    apply: 'Show results',
+  },
+  empty: {
+    title: 'Nothing nearby yet',
+    message: 'Look a little further, or be the first to post something here.',
+    widen: 'Widen to {{distance}}',
+    changeLocation: 'Change location',
+  },
+  noResults: {
+    title: 'No matches',
+    searchMessage: 'Nothing within {{distance}} matches “{{text}}”.',
+    filterMessage: 'Nothing within {{distance}} matches these filters.',
+    clear: 'Show everything',
+  },
+};

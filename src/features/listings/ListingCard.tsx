@@ -1,0 +1,58 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { ListingSummary } from '@/api/listings';
+import { Card } from '@/components/Card';
+import { Photo } from '@/components/Photo';
+import { Text } from '@/components/Text';
+import { formatRelativeTime } from '@/lib/dates';
+import { formatDistance, joinDetails } from '@/lib/format';
+
+import { formatListingPrice } from './formatListingPrice';
+import { ListingBadge } from './ListingBadge';
+import { useOpenListing } from './useOpenListing';
+
+interface ListingCardProps {
+  listing: ListingSummary;
+}
+
+/** One cell of a grid row. */
+export const ListingCard = memo(function ListingCard({ listing }: ListingCardProps): ReactElement {
+  const { t } = useTranslation('listings');
+  const openListing = useOpenListing();
+  const { title, photo, distanceKm, status, type } = listing;
+  const price = formatListingPrice(listing);
+  const details = joinDetails([
+    distanceKm !== null && formatDistance(distanceKm),
+    formatRelativeTime(listing.createdAt),
+  ]);
+  const badgeLabel = status === 'active' ? t(`types.${type}`) : t(`statuses.${status}`);
+
+  return (
+    <View className="flex-1">
+      <Card
+        aria-label={joinDetails([title, price, badgeLabel !== price && badgeLabel, details])}
+        onPress={() => openListing(listing)}
+        className="grow p-1.5"
+      >
+        <Photo
+          url={photo?.thumbnailUrl}
+          placeholder={photo?.placeholder}
+          className="aspect-square items-start justify-end rounded-control p-1.5"
+        >
+          <ListingBadge listing={listing} plainTone="surface" />
+        </Photo>
+        <View className="px-1.5 pb-1 pt-1.5">
+          <Text variant="label" numberOfLines={1}>
+            {price}
+          </Text>
+          <Text numberOfLines={1}>{title}</Text>
+          <Text variant="caption" color="foreground-muted" numberOfLines={1}>
+            {details}
+          </Text>
+        </View>
+      </Card>
+    </View>
+  );
+});

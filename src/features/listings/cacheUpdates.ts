@@ -1,0 +1,55 @@
+import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
+
+import type { Listing, ListingStatus, ListingSummary } from '@/api/listings';
+
+import { listingKeys } from './queryKeys';
+
+type ListingPages = InfiniteData<{ items: ListingSummary[] }>;
+
+function removeFromLists(queryClient: QueryClient, queryKey: QueryKey, listingId: string): void {
+  queryClient.setQueriesData<ListingPages>({ queryKey }, (data) => {
+    const pages = data?.pages.map((page) => ({
+      ...page,
+      items: page.items.filter((listing) => listing.id !== listingId),
+    }));
+    return data && pages && { ...data, pages };
+  });
+}
+
+/** Removes a listing from Browse and from every segment of Mine. */
+export function removeListedListing(queryClient: QueryClient, listingId: string): void {
+  removeFromLists(queryClient, listingKeys.nearbyLists, listingId);
+  removeFromLists(queryClient, listingKeys.ownLists, listingId);
+}
+
+/** Shows a new status before the lists have been refetched. */
+export function applyListingStatus(
+  queryClient: QueryClient,
+  listingId: string,
+  status: ListingStatus,
+): void {
+  queryClient.setQueryData<Listing>(
+    listingKeys.detail(listingId),
+    (listing) => listing && { ...listing, status },
+  );
+  if (status !== 'active') removeFromLists(queryClient, listingKeys.nearbyLists, listingId);
+}
+
+/** Handles the `listing:update` event. */
+export function applyListingUpdate(
+  queryClient: QueryClient,
+  { id, status }: Pick<ListingSummary, 'id' | 'status'>,
+): void {
+  applyListingStatus(queryClient, id, status);
+  void queryClient.invalidateQueries({ queryKey: listingKeys.detail(id) });
+  void queryClient.invalidateQueries({ queryKey: listingKeys.ownLists });
+  if (status === 'active')
+    void queryClient.invalidateQueries({ queryKey: listingKeys.nearbyLists });
+}
+
+/** Stores a listing that its owner has published or edited, and refreshes the lists. */
+export function applySavedListing(queryClient: QueryClient, listing: Listing): void {
+  queryClient.setQueryData(listingKeys.detail(listing.id), listing);
+  void queryClient.invalidateQueries({ queryKey: listingKeys.nearbyLists });
+  void queryClient.invalidateQueries({ queryKey: listingKeys.ownLists });
+}
