@@ -10,12 +10,14 @@ from babel.core import get_global
 from babel.numbers import get_territory_currencies
 
 from basta.core.geo import Point, compute_distance_km
-from basta.places.gazetteer import Place, load_places
+from basta.places.gazetteer import Place, find_nearest_place, list_places_within, load_places
 
 DEFAULT_COUNTRY_CODE = "JO"
 # The share of places left out on each side, so that remote islands do not stretch the extent.
 OUTLIER_SHARE = 0.02
 MIN_SPAN_KM = 30
+BORDER_DISTANCE_KM = 100
+INTERNATIONAL_CURRENCIES = ("USD", "EUR")
 
 
 @dataclass(frozen=True)
@@ -31,6 +33,13 @@ def get_country_currency(country_code: str) -> str:
     """Returns the ISO 4217 code, preferring a country's own currency to a shared one."""
     currencies: list[str] = get_territory_currencies(country_code)
     return next((code for code in currencies if code.startswith(country_code)), currencies[0])
+
+
+def list_local_currencies(point: Point) -> list[str]:
+    """Returns the currency at `point`, those across nearby borders, then international ones."""
+    places = [find_nearest_place(*point), *list_places_within(point, BORDER_DISTANCE_KM)]
+    currencies = [get_country_currency(place.country_code) for place in places]
+    return list(dict.fromkeys([*currencies, *INTERNATIONAL_CURRENCIES]))
 
 
 @cache

@@ -53,6 +53,18 @@ def find_nearest_place(lat: float, lng: float) -> Place:
     return nearest_place
 
 
+def list_places_within(origin: Point, radius_km: float) -> list[Place]:
+    """Returns the places within `radius_km` of `origin`, nearest first."""
+    places = load_places()
+    radius_degrees = math.degrees(radius_km / EARTH_RADIUS_KM)
+    start_index = bisect_left(places, origin.lat - radius_degrees, key=attrgetter("lat"))
+    end_index = bisect_left(places, origin.lat + radius_degrees, key=attrgetter("lat"))
+    distances = (
+        (compute_distance_km(origin, place.point), place) for place in places[start_index:end_index]
+    )
+    return [place for _, place in sorted(pair for pair in distances if pair[0] <= radius_km)]
+
+
 def _parse_row(row: list[str]) -> Place:
     name, name_ar, country_code, lat, lng, population, aliases = row
     return Place(

@@ -1,15 +1,18 @@
 from apiflask import APIBlueprint
 
-from basta.places.countries import get_country_extent, infer_country_code
+from basta.core.geo import Point
+from basta.places.countries import get_country_extent, infer_country_code, list_local_currencies
 from basta.places.gazetteer import find_nearest_place
 from basta.places.schemas import (
     Country,
     CountryQuery,
-    NearestPlaceQuery,
+    CurrencyList,
     Place,
     PlaceList,
     PlaceSearchQuery,
+    PointQuery,
     serialize_country,
+    serialize_currency,
     serialize_place,
 )
 from basta.places.search import search_places
@@ -27,11 +30,20 @@ def list_places(query_data: PlaceSearchQuery) -> PlaceList:
 
 
 @blueprint.get("/places/nearest")
-@blueprint.input(NearestPlaceQuery, location="query")
+@blueprint.input(PointQuery, location="query")
 @blueprint.output(Place)
-def get_nearest_place(query_data: NearestPlaceQuery) -> Place:
+def get_nearest_place(query_data: PointQuery) -> Place:
     """Return the place nearest to a point."""
     return serialize_place(find_nearest_place(query_data.lat, query_data.lng))
+
+
+@blueprint.get("/places/currencies")
+@blueprint.input(PointQuery, location="query")
+@blueprint.output(CurrencyList)
+def list_currencies(query_data: PointQuery) -> CurrencyList:
+    """List the currencies in use around a point. The first is that of its country."""
+    codes = list_local_currencies(Point(query_data.lat, query_data.lng))
+    return CurrencyList(items=[serialize_currency(code) for code in codes], next_cursor=None)
 
 
 @blueprint.get("/places/country")

@@ -1,3 +1,4 @@
+from babel.numbers import get_currency_name
 from pydantic import Field
 
 from basta.core.fields import Latitude, Longitude, SingleLineText
@@ -5,7 +6,7 @@ from basta.core.geo import Point
 from basta.core.pagination import Page
 from basta.core.schemas import ResponseSchema, Schema
 from basta.places import gazetteer
-from basta.places.countries import CountryExtent, get_country_currency, get_country_name
+from basta.places.countries import CountryExtent, get_country_name
 
 
 class PlaceSearchQuery(Schema):
@@ -18,7 +19,7 @@ class PlaceSearchQuery(Schema):
         return None if self.lat is None or self.lng is None else Point(self.lat, self.lng)
 
 
-class NearestPlaceQuery(Schema):
+class PointQuery(Schema):
     lat: Latitude
     lng: Longitude
 
@@ -34,7 +35,6 @@ class Place(ResponseSchema):
     country_code: str
     country_name: str
     country_name_ar: str
-    currency: str
     lat: float
     lng: float
 
@@ -52,6 +52,24 @@ class Country(ResponseSchema):
     largest_place: Place
 
 
+class Currency(ResponseSchema):
+    code: str
+    name: str
+    name_ar: str
+
+
+class CurrencyList(Page[Currency]):
+    pass
+
+
+def serialize_currency(code: str) -> Currency:
+    return Currency(
+        code=code,
+        name=get_currency_name(code, locale="en"),
+        name_ar=get_currency_name(code, locale="ar"),
+    )
+
+
 def serialize_place(place: gazetteer.Place) -> Place:
     return Place(
         name=place.name,
@@ -59,7 +77,6 @@ def serialize_place(place: gazetteer.Place) -> Place:
         country_code=place.country_code,
         country_name=get_country_name(place.country_code, "en"),
         country_name_ar=get_country_name(place.country_code, "ar"),
-        currency=get_country_currency(place.country_code),
         lat=place.lat,
         lng=place.lng,
     )

@@ -10,7 +10,6 @@ def test_search_returns_both_names_and_the_country(seller):
         "countryCode": "JO",
         "countryName": "Jordan",
         "countryNameAr": "الأردن",
-        "currency": "JOD",
         "lat": pytest.approx(31.95, abs=0.01),
         "lng": pytest.approx(35.94, abs=0.01),
     }
@@ -29,8 +28,16 @@ def test_invalid_search_text_is_a_field_error(seller, text, expected_code):
     assert response.json["fieldErrors"] == {"q": expected_code}
 
 
-def test_nearest_place_gives_the_currency(seller):
-    assert seller.get("/places/nearest?lat=30.05&lng=31.24").json["currency"] == "EGP"
+def test_currencies_start_with_that_of_the_country(seller):
+    currencies = seller.get("/places/currencies?lat=30.05&lng=31.24").json["items"]
+
+    assert currencies[0] == {"code": "EGP", "name": "Egyptian Pound", "nameAr": "جنيه مصري"}
+
+
+def test_currencies_include_those_across_a_nearby_border(seller):
+    currencies = seller.get("/places/currencies?lat=24.2&lng=55.7").json["items"]
+
+    assert [currency["code"] for currency in currencies] == ["AED", "OMR", "USD", "EUR"]
 
 
 def test_zero_is_a_valid_coordinate(seller):
