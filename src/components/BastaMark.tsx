@@ -14,7 +14,7 @@ export function BastaMark({ size = 36 }: BastaMarkProps): ReactElement {
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 80 80">
       <Rect width={80} height={80} rx={22} fill={colors['on-brand']} />
-      <G transform="translate(8 7)">
+      <G transform="translate(8 8)">
         <Path d={mark.outerAwning} fill={colors.brand} />
         <Path d={mark.centerAwning} fill={colors.swap} />
         <Path

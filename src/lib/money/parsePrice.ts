@@ -7,7 +7,8 @@ export type PriceErrorCode =
 export type ParsedPrice =
   { priceMinor: number; errorCode?: never } | { priceMinor?: never; errorCode: PriceErrorCode };
 
-const MAX_PRICE_MINOR = 1_000_000_000_000;
+/** The limit of the API, which is below Number.MAX_SAFE_INTEGER. */
+const MAX_PRICE_MINOR = 10 ** 15;
 
 const BIDI_CONTROLS = /[\u061C\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
 const COMMA_BEFORE_THREE_DIGITS = /^[1-9]\d{0,2},\d{3}$/;
