@@ -174,6 +174,39 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_login_sessions_user_id"), "login_sessions", ["user_id"], unique=False)
     op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("target_id", sa.Uuid(), nullable=True),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("is_read", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "kind IN ('message', 'reserved', 'completed', 'offer_received', 'offer_accepted', 'offer_declined', 'offer_countered', 'offer_withdrawn', 'offer_cancelled', 'offer_completed', 'deal_confirmation', 'review_received', 'match', 'saved_search', 'content_removed', 'suspension_lifted')",
+            name=op.f("ck_notifications_kind"),
+        ),
+        sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_notifications_actor_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(op.f("ix_notifications_actor_id"), "notifications", ["actor_id"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_user_id_created_at_id"),
+        "notifications",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_target_id"),
+        "notifications",
+        ["user_id", "target_id"],
+        unique=True,
+        postgresql_where=sa.text("kind = 'message'"),
+    )
+    op.create_table(
         "preferences",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("language", sa.Text(), nullable=False),
@@ -211,6 +244,13 @@ def upgrade() -> None:
         sa.Column("seller_id", sa.Uuid(), nullable=False),
         sa.Column("buyer_id", sa.Uuid(), nullable=False),
         sa.Column("last_sequence_number", sa.Integer(), nullable=False),
+        sa.Column("last_activity_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("delivered_to_seller", sa.Integer(), nullable=False),
+        sa.Column("read_by_seller", sa.Integer(), nullable=False),
+        sa.Column("unread_by_seller", sa.Integer(), nullable=False),
+        sa.Column("delivered_to_buyer", sa.Integer(), nullable=False),
+        sa.Column("read_by_buyer", sa.Integer(), nullable=False),
+        sa.Column("unread_by_buyer", sa.Integer(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("seller_id <> buyer_id", name=op.f("ck_conversations_distinct_members")),
         sa.ForeignKeyConstraint(["buyer_id"], ["users.id"], name=op.f("fk_conversations_buyer_id")),
@@ -224,6 +264,10 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "listing_id", "buyer_id", name=op.f("uq_conversations_listing_id_buyer_id")
         ),
+    )
+    op.create_index(op.f("ix_conversations_buyer_id"), "conversations", ["buyer_id"], unique=False)
+    op.create_index(
+        op.f("ix_conversations_seller_id"), "conversations", ["seller_id"], unique=False
     )
     op.create_table(
         "listing_photos",
@@ -343,6 +387,55 @@ def upgrade() -> None:
         postgresql_where=sa.text("status IN ('pending', 'accepted')"),
     )
     op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=True),
+        sa.Column("upload_id", sa.Uuid(), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("offer_id", sa.Uuid(), nullable=True),
+        sa.Column("is_removed", sa.Boolean(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(lat IS NOT NULL AND lng IS NOT NULL) = (kind = 'location' AND NOT is_removed)",
+            name=op.f("ck_messages_location"),
+        ),
+        sa.CheckConstraint(
+            "(offer_id IS NOT NULL) = (kind = 'offer' AND NOT is_removed)",
+            name=op.f("ck_messages_offer"),
+        ),
+        sa.CheckConstraint(
+            "(text IS NOT NULL) = (kind = 'text' AND NOT is_removed)", name=op.f("ck_messages_text")
+        ),
+        sa.CheckConstraint(
+            "(upload_id IS NOT NULL) = (kind = 'photo' AND NOT is_removed)",
+            name=op.f("ck_messages_photo"),
+        ),
+        sa.CheckConstraint(
+            "kind IN ('text', 'photo', 'location', 'offer')", name=op.f("ck_messages_kind")
+        ),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"], ["conversations.id"], name=op.f("fk_messages_conversation_id")
+        ),
+        sa.ForeignKeyConstraint(["offer_id"], ["offers.id"], name=op.f("fk_messages_offer_id")),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
+        sa.ForeignKeyConstraint(["upload_id"], ["uploads.id"], name=op.f("fk_messages_upload_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "conversation_id",
+            "sequence_number",
+            name=op.f("uq_messages_conversation_id_sequence_number"),
+        ),
+        sa.UniqueConstraint("sender_id", "client_id", name=op.f("uq_messages_sender_id_client_id")),
+    )
+    op.create_index(op.f("ix_messages_upload_id"), "messages", ["upload_id"], unique=False)
+    op.create_table(
         "offer_items",
         sa.Column("offer_id", sa.Uuid(), nullable=False),
         sa.Column("position", sa.Integer(), nullable=False),
@@ -411,6 +504,8 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_offer_items_photo_id"), table_name="offer_items")
     op.drop_table("offer_items")
+    op.drop_index(op.f("ix_messages_upload_id"), table_name="messages")
+    op.drop_table("messages")
     op.drop_index(
         "uq_offers_open_conversation_id",
         table_name="offers",
@@ -426,10 +521,20 @@ def downgrade() -> None:
     op.drop_table("socket_connections")
     op.drop_index(op.f("ix_listing_photos_upload_id"), table_name="listing_photos")
     op.drop_table("listing_photos")
+    op.drop_index(op.f("ix_conversations_seller_id"), table_name="conversations")
+    op.drop_index(op.f("ix_conversations_buyer_id"), table_name="conversations")
     op.drop_table("conversations")
     op.drop_index(op.f("ix_upload_grants_user_id"), table_name="upload_grants")
     op.drop_table("upload_grants")
     op.drop_table("preferences")
+    op.drop_index(
+        op.f("ix_notifications_user_id_target_id"),
+        table_name="notifications",
+        postgresql_where=sa.text("kind = 'message'"),
+    )
+    op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_actor_id"), table_name="notifications")
+    op.drop_table("notifications")
     op.drop_index(op.f("ix_login_sessions_user_id"), table_name="login_sessions")
     op.drop_table("login_sessions")
     op.drop_index("ix_listings_owner", table_name="listings")

@@ -1,0 +1,18 @@
+"""One-line summaries of messages, for notifications."""
+
+from basta.accounts.models import Language
+from basta.chat.models import Message, MessageKind
+
+MAX_PREVIEW_LENGTH = 140
+
+KIND_LABELS: dict[Language, dict[MessageKind, str]] = {
+    "en": {"text": "Message", "photo": "Photo", "location": "Location", "offer": "Offer"},
+    "ar": {"text": "رسالة", "photo": "صورة", "location": "موقع", "offer": "عرض"},
+}
+
+
+def build_preview(message: Message, language: Language) -> str:
+    if message.text is None:
+        return KIND_LABELS[language][message.kind]
+    line = " ".join(message.text.split())
+    return line if len(line) <= MAX_PREVIEW_LENGTH else f"{line[: MAX_PREVIEW_LENGTH - 1]}…"
