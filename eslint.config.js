@@ -66,7 +66,7 @@ module.exports = defineConfig([
             restrictLayer('components', ['app', 'adapters', 'features']),
             restrictLayer('api', ['app', 'adapters', 'features', 'components']),
             restrictLayer('services', ['app', 'adapters', 'features', 'components', 'api']),
-            restrictLayer('adapters', ['app', 'features', 'api']),
+            restrictLayer('adapters', ['app', 'features', 'components', 'api']),
             restrictLayer('lib', ['app', 'adapters', 'features', 'components', 'api', 'services']),
           ],
         },

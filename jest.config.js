@@ -1,7 +1,6 @@
 const TRANSFORMED_PACKAGES = [
   '@expo',
   '@formatjs',
-  '@gorhom',
   '@react-native',
   '@shopify/flash-list',
   'expo',
@@ -27,7 +26,11 @@ function createProject(platform) {
       '\\.css$': '<rootDir>/src/testing/emptyModule.ts',
       '^@/(.*)$': '<rootDir>/src/$1',
     },
-    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/src/testing/nativeMocks.ts'],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/src/testing/nativeMocks.ts',
+      '<rootDir>/src/testing/routerMock.ts',
+    ],
     clearMocks: true,
   };
 }

@@ -15,7 +15,7 @@ export interface MapCircle {
 
 /** The map follows the app's theme and is never mirrored. */
 export interface MapViewProps {
-  /** The camera moves here whenever one of the values changes; gestures move it in between. */
+  /** The camera moves here whenever this object is replaced; gestures move it in between. */
   viewport: MapViewport;
   pin?: Coordinates;
   circle?: MapCircle;

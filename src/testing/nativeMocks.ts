@@ -1,5 +1,6 @@
 /** Replaces the native side of the libraries that jest-expo does not cover. */
-import type * as Reanimated from 'react-native-reanimated';
+
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./bottomSheetMock'));
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -30,15 +31,10 @@ jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
 
-jest.mock('react-native-reanimated', () => {
-  const reanimated = jest.requireActual<typeof Reanimated>('react-native-reanimated/mock');
-  return {
-    ...reanimated,
-    // The bottom sheet calls `get` and `set`, which only the mock of `useSharedValue` has.
-    makeMutable: reanimated.useSharedValue,
-    useReducedMotion: () => false,
-  };
-});
+jest.mock('react-native-reanimated', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
 
 jest.mock(
   'react-native-safe-area-context',

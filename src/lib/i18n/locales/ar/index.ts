@@ -17,6 +17,7 @@ import { profile } from './profile';
 import { reviews } from './reviews';
 import { safety } from './safety';
 import { saved } from './saved';
+import { shell } from './shell';
 
 export const ar = {
   auth,
@@ -38,4 +39,5 @@ export const ar = {
   reviews,
   safety,
   saved,
+  shell,
 };

@@ -17,6 +17,7 @@ import { profile } from './profile';
 import { reviews } from './reviews';
 import { safety } from './safety';
 import { saved } from './saved';
+import { shell } from './shell';
 
 export const en = {
   auth,
@@ -38,4 +39,5 @@ export const en = {
   reviews,
   safety,
   saved,
+  shell,
 };

@@ -1,0 +1,7 @@
+import type { FakePushControls } from '../fakes/fakePushService';
+
+declare global {
+  interface Window {
+    fakePush: FakePushControls;
+  }
+}

@@ -1,0 +1,4 @@
+/** Overrides the server's address, so that one web export serves any test server. */
+export const API_URL_STORAGE_KEY = 'basta.dev.apiUrl';
+export const DIRECTION_STORAGE_KEY = 'basta.dev.direction';
+export const TOKENS_STORAGE_KEY = 'basta.dev.tokens';

@@ -1,0 +1,23 @@
+import { Stack } from 'expo-router';
+import { type ReactElement, useEffect } from 'react';
+
+import { useRealtime } from '@/features/realtime/useRealtime';
+import { useServices } from '@/services/ServicesContext';
+
+/** Runs what a signed-in member needs on every screen. */
+export function MemberLayout(): ReactElement {
+  const { backgroundTask, crashReporter } = useServices();
+  useRealtime();
+
+  useEffect(() => {
+    backgroundTask.schedule().catch(crashReporter.recordError);
+  }, [backgroundTask, crashReporter]);
+
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" />
+      </Stack>
+    </>
+  );
+}

@@ -1,0 +1,9 @@
+import { subscribeToDeviceState } from '@/api/deviceState';
+import { onMemberDataReset } from '@/features/session/memberData';
+import type { Services } from '@/services/services';
+
+/** Registers the listeners that live as long as the process, in a background launch too. */
+export function initializeApp(services: Services): void {
+  subscribeToDeviceState();
+  onMemberDataReset(() => services.photoStore.deleteAllPhotos());
+}
