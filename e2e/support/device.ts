@@ -1,0 +1,53 @@
+import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
+
+import type { Language } from '@/lib/i18n';
+import type { Coordinates } from '@/services/coordinates';
+
+import type { Member } from './api';
+import { API_URL, PREVIEW_URL } from './environment';
+import {
+  API_URL_STORAGE_KEY,
+  DIRECTION_STORAGE_KEY,
+  TOKENS_STORAGE_KEY,
+} from '../../dev/browser/storageKeys';
+
+export interface DeviceOptions {
+  /** The member who is signed in. Without one, the app is freshly installed. */
+  member?: Member;
+  /** The language of the device, which a first launch follows. */
+  language?: Language;
+  /** The position of the device. Without one, the location permission is denied. */
+  position?: Coordinates;
+}
+
+/** Returns a blank page in a browser context of its own, which stands for one phone. */
+export async function createDevice(
+  browser: Browser,
+  { member, language = 'en', position }: DeviceOptions,
+): Promise<Page> {
+  const context = await browser.newContext({
+    locale: language,
+    permissions: position ? ['geolocation'] : [],
+    geolocation: position && { latitude: position.lat, longitude: position.lng },
+    storageState: createStorageState(member, language),
+  });
+  return context.newPage();
+}
+
+function createStorageState(
+  member: Member | undefined,
+  language: Language,
+): BrowserContextOptions['storageState'] {
+  const localStorage = [
+    { name: API_URL_STORAGE_KEY, value: API_URL },
+    { name: DIRECTION_STORAGE_KEY, value: language === 'ar' ? 'rtl' : 'ltr' },
+  ];
+  if (member) {
+    const state = { account: member.account, isExpired: false, dataOwnerId: member.account.id };
+    localStorage.push(
+      { name: TOKENS_STORAGE_KEY, value: JSON.stringify(member.tokens) },
+      { name: 'basta.session', value: JSON.stringify({ state, version: 0 }) },
+    );
+  }
+  return { cookies: [], origins: [{ origin: PREVIEW_URL, localStorage }] };
+}
