@@ -106,7 +106,7 @@ def _build_filters(
     return filters
 
 
-def _select_page_ids(rows: FromClause, query: BrowseQuery) -> Select[tuple[UUID]]:
+def _select_page_ids(rows: FromClause, query: BrowseQuery) -> Select[UUID]:
     return (
         select(rows.c.id)
         .order_by(rows.c.created_at.desc(), rows.c.id.desc())
@@ -115,7 +115,7 @@ def _select_page_ids(rows: FromClause, query: BrowseQuery) -> Select[tuple[UUID]
     )
 
 
-def _load_page(session: Session, page_ids: Select[tuple[UUID]]) -> Sequence[Listing]:
+def _load_page(session: Session, page_ids: Select[UUID]) -> Sequence[Listing]:
     return session.scalars(
         select(Listing)
         .where(Listing.id.in_(page_ids))

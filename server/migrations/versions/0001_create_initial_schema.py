@@ -222,6 +222,32 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_preferences")),
     )
     op.create_table(
+        "saved_searches",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("q", sa.Text(), nullable=False),
+        sa.Column("category", sa.Text(), nullable=True),
+        sa.Column("type", sa.Text(), nullable=True),
+        sa.Column("max_price", sa.BigInteger(), nullable=True),
+        sa.Column("currency", sa.Text(), nullable=True),
+        sa.Column("notified_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "category IN ('electronics', 'home', 'clothing', 'books', 'toys', 'sports', 'vehicles-parts', 'other')",
+            name=op.f("ck_saved_searches_category"),
+        ),
+        sa.CheckConstraint(
+            "type IN ('sale', 'exchange', 'both')", name=op.f("ck_saved_searches_type")
+        ),
+        sa.CheckConstraint(
+            "(max_price IS NULL) = (currency IS NULL)",
+            name=op.f("ck_saved_searches_price_currency"),
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_saved_searches_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_saved_searches")),
+    )
+    op.create_index(op.f("ix_saved_searches_user_id"), "saved_searches", ["user_id"], unique=False)
+    op.create_table(
         "upload_grants",
         sa.Column("upload_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -270,6 +296,21 @@ def upgrade() -> None:
         op.f("ix_conversations_seller_id"), "conversations", ["seller_id"], unique=False
     )
     op.create_table(
+        "favorites",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("listing_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["listing_id"],
+            ["listings.id"],
+            name=op.f("fk_favorites_listing_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_favorites_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "listing_id", name=op.f("pk_favorites")),
+    )
+    op.create_index(op.f("ix_favorites_listing_id"), "favorites", ["listing_id"], unique=False)
+    op.create_table(
         "listing_photos",
         sa.Column("listing_id", sa.Uuid(), nullable=False),
         sa.Column("position", sa.Integer(), nullable=False),
@@ -287,6 +328,30 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_listing_photos_upload_id"), "listing_photos", ["upload_id"], unique=False
+    )
+    op.create_table(
+        "notified_matches",
+        sa.Column("listing_id", sa.Uuid(), nullable=False),
+        sa.Column("other_listing_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["listing_id"],
+            ["listings.id"],
+            name=op.f("fk_notified_matches_listing_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["other_listing_id"],
+            ["listings.id"],
+            name=op.f("fk_notified_matches_other_listing_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("listing_id", "other_listing_id", name=op.f("pk_notified_matches")),
+    )
+    op.create_index(
+        op.f("ix_notified_matches_other_listing_id"),
+        "notified_matches",
+        ["other_listing_id"],
+        unique=False,
     )
     op.create_table(
         "socket_connections",
@@ -519,13 +584,19 @@ def downgrade() -> None:
     op.drop_table("deals")
     op.drop_index(op.f("ix_socket_connections_login_session_id"), table_name="socket_connections")
     op.drop_table("socket_connections")
+    op.drop_index(op.f("ix_notified_matches_other_listing_id"), table_name="notified_matches")
+    op.drop_table("notified_matches")
     op.drop_index(op.f("ix_listing_photos_upload_id"), table_name="listing_photos")
     op.drop_table("listing_photos")
+    op.drop_index(op.f("ix_favorites_listing_id"), table_name="favorites")
+    op.drop_table("favorites")
     op.drop_index(op.f("ix_conversations_seller_id"), table_name="conversations")
     op.drop_index(op.f("ix_conversations_buyer_id"), table_name="conversations")
     op.drop_table("conversations")
     op.drop_index(op.f("ix_upload_grants_user_id"), table_name="upload_grants")
     op.drop_table("upload_grants")
+    op.drop_index(op.f("ix_saved_searches_user_id"), table_name="saved_searches")
+    op.drop_table("saved_searches")
     op.drop_table("preferences")
     op.drop_index(
         op.f("ix_notifications_user_id_target_id"),

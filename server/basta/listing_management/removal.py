@@ -1,0 +1,39 @@
+from uuid import UUID
+
+from sqlalchemy import exists, select
+from sqlalchemy.orm import Session
+
+from basta.accounts.models import User
+from basta.chat.models import Conversation
+from basta.listing_management.access import check_ownership
+from basta.listings.models import Listing
+from basta.listings.status import lock_listings, set_listing_status
+
+
+def delete_own_listing(session: Session, owner: User, listing_id: UUID) -> None:
+    check_ownership(session, owner, listing_id)
+    remove_listing(session, listing_id)
+
+
+def remove_listing(session: Session, listing_id: UUID) -> None:
+    """Archive the listing if a conversation or an offer refers to it; otherwise delete it."""
+    listing = next(iter(lock_listings(session, [listing_id])), None)
+    if listing is None or listing.status == "archived":
+        return
+    # FOR UPDATE waits for a conversation that is being opened, and blocks a later one.
+    session.refresh(listing, with_for_update=True)
+    if _is_referenced(session, listing):
+        archive_listing(session, listing)
+    else:
+        session.delete(listing)
+        session.flush()
+
+
+def archive_listing(session: Session, listing: Listing) -> None:
+    """Archive a locked listing, and end the offers that it is in."""
+    previous_status = listing.status
+    set_listing_status(session, listing, "archived")
+
+
+def _is_referenced(session: Session, listing: Listing) -> bool:
+    return bool(session.scalar(select(exists().where(Conversation.listing_id == listing.id))))
