@@ -8,10 +8,11 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from basta.accounts.models import LoginSession, User
-from basta.core.authentication import jwt_manager
+from basta.core.authentication import REFRESH_TOKEN_LIFETIME, jwt_manager
 from basta.core.database import get_session
 
 SESSION_CLAIM = "sid"
+GENERATION_CLAIM = "gen"
 
 
 def find_session_user(session: Session, login_session_id: UUID) -> User | None:
@@ -40,3 +41,24 @@ def create_access_token(login_session: LoginSession) -> str:
         str(login_session.user_id), additional_claims={SESSION_CLAIM: str(login_session.id)}
     )
     return access_token
+
+
+def create_refresh_token(login_session: LoginSession) -> str:
+    """Return the session's newest refresh token. The same row always gives the same token."""
+    issued_at = login_session.refreshed_at
+    claims = {
+        SESSION_CLAIM: str(login_session.id),
+        GENERATION_CLAIM: login_session.refresh_generation,
+        "jti": f"{login_session.id}:{login_session.refresh_generation}",
+        "iat": issued_at,
+        "nbf": issued_at,
+        "exp": issued_at + REFRESH_TOKEN_LIFETIME,
+    }
+    refresh_token: str = flask_jwt_extended.create_refresh_token(
+        str(login_session.user_id), additional_claims=claims
+    )
+    return refresh_token
+
+
+def get_current_refresh_generation() -> int:
+    return int(flask_jwt_extended.get_jwt()[GENERATION_CLAIM])

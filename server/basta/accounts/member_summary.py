@@ -23,7 +23,7 @@ def serialize_member(user: User) -> MemberSummary:
         id=user.id,
         display_name=user.display_name,
         avatar_url=build_thumbnail_url(user.avatar_id) if user.avatar_id else None,
-        rating_average=round(user.rating_sum / user.rating_count, 1) if user.rating_count else None,
+        rating_average=user.rating_average,
         rating_count=user.rating_count,
         is_deleted=user.deleted_at is not None,
         created_at=user.created_at,

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from basta.core.clock import get_current_time
@@ -24,12 +24,16 @@ class User(Base):
         CheckConstraint(f"radius_km BETWEEN {MIN_RADIUS_KM} AND {MAX_RADIUS_KM}", name="radius"),
         CheckConstraint("(home_lat IS NULL) = (home_lng IS NULL)", name="home_point"),
         CheckConstraint("(email IS NULL) = (deleted_at IS NOT NULL)", name="email"),
+        Index("ix_users_home_point", "home_lat", "home_lng"),
+        Index("ix_users_suspended", "id", postgresql_where=text("suspended_at IS NOT NULL")),
     )
 
     id: Mapped[PrimaryKey]
     display_name: Mapped[str]
     email: Mapped[str | None] = mapped_column(unique=True)
     password_hash: Mapped[str | None]
+    # Set when a suspended member is deleted, so that the address cannot register again.
+    banned_email_digest: Mapped[str | None] = mapped_column(unique=True)
     avatar_id: Mapped[UUID | None] = mapped_column(ForeignKey("uploads.id"), index=True)
     home_lat: Mapped[float | None]
     home_lng: Mapped[float | None]
@@ -44,6 +48,10 @@ class User(Base):
     deleted_at: Mapped[datetime | None]
 
     preferences: Mapped["Preferences"] = relationship(cascade="all, delete-orphan")
+
+    @property
+    def rating_average(self) -> float | None:
+        return round(self.rating_sum / self.rating_count, 1) if self.rating_count else None
 
 
 class Preferences(Base):
@@ -69,7 +77,21 @@ class LoginSession(Base):
     id: Mapped[PrimaryKey]
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     push_token: Mapped[str | None] = mapped_column(unique=True)
+    # The position of the newest refresh token in the session's chain, and when it was issued.
+    refresh_generation: Mapped[int] = mapped_column(default=0)
+    refreshed_at: Mapped[datetime] = mapped_column(default=get_current_time, index=True)
     created_at: Mapped[CreationTime]
+
+
+class ResetCode(Base):
+    """A member's newest password reset code."""
+
+    __tablename__ = "reset_codes"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    code_digest: Mapped[str]
+    attempt_count: Mapped[int] = mapped_column(default=0)
+    expires_at: Mapped[datetime]
 
 
 class SocketConnection(Base):

@@ -41,6 +41,7 @@ def upgrade() -> None:
         sa.Column("display_name", sa.Text(), nullable=False),
         sa.Column("email", sa.Text(), nullable=True),
         sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("banned_email_digest", sa.Text(), nullable=True),
         sa.Column("avatar_id", sa.Uuid(), nullable=True),
         sa.Column("home_lat", sa.Double(), nullable=True),
         sa.Column("home_lng", sa.Double(), nullable=True),
@@ -62,9 +63,18 @@ def upgrade() -> None:
         sa.CheckConstraint("radius_km BETWEEN 1 AND 50", name=op.f("ck_users_radius")),
         sa.ForeignKeyConstraint(["avatar_id"], ["uploads.id"], name=op.f("fk_users_avatar_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("banned_email_digest", name=op.f("uq_users_banned_email_digest")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_index(op.f("ix_users_avatar_id"), "users", ["avatar_id"], unique=False)
+    op.create_index("ix_users_home_point", "users", ["home_lat", "home_lng"], unique=False)
+    op.create_index(
+        "ix_users_suspended",
+        "users",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("suspended_at IS NOT NULL"),
+    )
     op.create_table(
         "blocks",
         sa.Column("blocker_id", sa.Uuid(), nullable=False),
@@ -167,10 +177,15 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("push_token", sa.Text(), nullable=True),
+        sa.Column("refresh_generation", sa.Integer(), nullable=False),
+        sa.Column("refreshed_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_login_sessions_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_login_sessions")),
         sa.UniqueConstraint("push_token", name=op.f("uq_login_sessions_push_token")),
+    )
+    op.create_index(
+        op.f("ix_login_sessions_refreshed_at"), "login_sessions", ["refreshed_at"], unique=False
     )
     op.create_index(op.f("ix_login_sessions_user_id"), "login_sessions", ["user_id"], unique=False)
     op.create_table(
@@ -220,6 +235,15 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_preferences_user_id")),
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_preferences")),
+    )
+    op.create_table(
+        "reset_codes",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("code_digest", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_reset_codes_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_reset_codes")),
     )
     op.create_table(
         "saved_searches",
@@ -597,6 +621,7 @@ def downgrade() -> None:
     op.drop_table("upload_grants")
     op.drop_index(op.f("ix_saved_searches_user_id"), table_name="saved_searches")
     op.drop_table("saved_searches")
+    op.drop_table("reset_codes")
     op.drop_table("preferences")
     op.drop_index(
         op.f("ix_notifications_user_id_target_id"),
@@ -607,6 +632,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_notifications_actor_id"), table_name="notifications")
     op.drop_table("notifications")
     op.drop_index(op.f("ix_login_sessions_user_id"), table_name="login_sessions")
+    op.drop_index(op.f("ix_login_sessions_refreshed_at"), table_name="login_sessions")
     op.drop_table("login_sessions")
     op.drop_index("ix_listings_owner", table_name="listings")
     op.drop_index(
@@ -628,6 +654,12 @@ def downgrade() -> None:
     op.drop_table("listings")
     op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
     op.drop_table("blocks")
+    op.drop_index(
+        "ix_users_suspended",
+        table_name="users",
+        postgresql_where=sa.text("suspended_at IS NOT NULL"),
+    )
+    op.drop_index("ix_users_home_point", table_name="users")
     op.drop_index(op.f("ix_users_avatar_id"), table_name="users")
     op.drop_table("users")
     op.drop_index(op.f("ix_uploads_owner_id"), table_name="uploads")

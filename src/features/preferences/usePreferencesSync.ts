@@ -1,0 +1,44 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { savePreferences } from '@/api/account';
+import { useIsAppInForeground } from '@/api/deviceState';
+import { getAccount, useSessionStore } from '@/features/session/sessionStore';
+import { useIsOnline } from '@/lib/useIsOnline';
+
+import {
+  applyServerPreferences,
+  confirmChanges,
+  type Preferences,
+  usePreferencesStore,
+} from './preferencesStore';
+
+/**
+ * Keeps the device's preferences and the server's equal while a member is signed in.
+ * A change that fails is sent again on reconnection, on return to the foreground and at launch.
+ */
+export function usePreferencesSync(): void {
+  const serverPreferences = useSessionStore((state) => state.account?.preferences);
+  const unsyncedChanges = usePreferencesStore((state) => state.unsyncedChanges);
+  const isOnline = useIsOnline();
+  const isInForeground = useIsAppInForeground();
+
+  const { mutate: sendChanges } = useMutation({
+    // One scope sends the requests in order, so that the last change wins.
+    scope: { id: 'preferences' },
+    mutationFn: (changes: Partial<Preferences>) => savePreferences(changes),
+    onSuccess: (savedPreferences, sentChanges) => {
+      if (savedPreferences.userId !== getAccount()?.id) return;
+      applyServerPreferences(savedPreferences);
+      confirmChanges(sentChanges);
+    },
+  });
+
+  useEffect(() => {
+    if (serverPreferences) applyServerPreferences(serverPreferences);
+  }, [serverPreferences]);
+
+  useEffect(() => {
+    if (unsyncedChanges && isOnline && isInForeground) sendChanges(unsyncedChanges);
+  }, [unsyncedChanges, isOnline, isInForeground, sendChanges]);
+}

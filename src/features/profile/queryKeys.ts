@@ -1,0 +1,3 @@
+export const profileKeys = {
+  account: ['account'] as const,
+};
