@@ -7,3 +7,11 @@ worker_connections = 10_000
 # Requests in progress get this many seconds after SIGTERM. Apps then reconnect their sockets.
 graceful_timeout = 10
 keepalive = 75
+
+
+def post_worker_init(_worker: object) -> None:
+    """Build the gazetteer's index before the first request instead of during it."""
+    # Imported here so that the master process loads no application code before gevent patches.
+    from basta.places.search import load_search_index
+
+    load_search_index()
