@@ -39,7 +39,9 @@ async function writeContactSheet(files: string[], outputPath: string): Promise<v
 
 async function createCell(file: string, index: number): Promise<OverlayOptions[]> {
   const left = GAP + index * (CELL.width + GAP);
-  const image = await sharp(file).resize({ ...CELL, fit: 'inside' }).toBuffer();
+  const image = await sharp(file)
+    .resize({ ...CELL, fit: 'inside' })
+    .toBuffer();
   return [
     { input: { text: { text: path.parse(file).name, dpi: 90, rgba: true } }, left, top: 7 },
     { input: image, left, top: CAPTION_HEIGHT },

@@ -61,8 +61,8 @@ export async function uploadImage(member: Member, purpose = 'listing'): Promise<
 /** Publishes a listing at the member's home. */
 export async function createListing(
   member: Member,
-  overrides: Partial<Schemas['CreateListingRequest']> = {},
-): Promise<{ id: string; title: string }> {
+  overrides: Partial<Schemas['NewListing']> = {},
+): Promise<Schemas['ListingDetail']> {
   const { data } = await member.api.post('/listings', {
     title: 'Reading chair',
     description: 'Solid oak legs, no stains.',

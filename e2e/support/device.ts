@@ -14,7 +14,7 @@ import {
 export interface DeviceOptions {
   /** The member who is signed in. Without one, the app is freshly installed. */
   member?: Member;
-  /** The language of the device, which a first launch follows. */
+  /** The device's language. For a member, it also pins the app to it and to the system theme. */
   language?: Language;
   /** The position of the device. Without one, the location permission is denied. */
   position?: Coordinates;
@@ -23,10 +23,10 @@ export interface DeviceOptions {
 /** Returns a blank page in a browser context of its own, which stands for one phone. */
 export async function createDevice(
   browser: Browser,
-  { member, language = 'en', position }: DeviceOptions,
+  { member, language, position }: DeviceOptions,
 ): Promise<Page> {
   const context = await browser.newContext({
-    locale: language,
+    locale: language ?? 'en',
     permissions: position ? ['geolocation'] : [],
     geolocation: position && { latitude: position.lat, longitude: position.lng },
     storageState: createStorageState(member, language),
@@ -36,7 +36,7 @@ export async function createDevice(
 
 function createStorageState(
   member: Member | undefined,
-  language: Language,
+  language: Language | undefined,
 ): BrowserContextOptions['storageState'] {
   const localStorage = [
     { name: API_URL_STORAGE_KEY, value: API_URL },
@@ -48,6 +48,11 @@ function createStorageState(
       { name: TOKENS_STORAGE_KEY, value: JSON.stringify(member.tokens) },
       { name: 'basta.session', value: JSON.stringify({ state, version: 0 }) },
     );
+  }
+  if (member && language) {
+    // The app ignores the server's preferences when they are older than `serverUpdateTime`.
+    const state = { language, serverUpdateTime: Number.MAX_SAFE_INTEGER };
+    localStorage.push({ name: 'basta.preferences', value: JSON.stringify({ state, version: 0 }) });
   }
   return { cookies: [], origins: [{ origin: PREVIEW_URL, localStorage }] };
 }

@@ -1,6 +1,8 @@
 import { Stack } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 
+import { usePreferencesSync } from '@/features/preferences/usePreferencesSync';
+import { useAccountRefresh } from '@/features/profile/useAccountRefresh';
 import { useRealtime } from '@/features/realtime/useRealtime';
 import { useServices } from '@/services/ServicesContext';
 
@@ -8,6 +10,8 @@ import { useServices } from '@/services/ServicesContext';
 export function MemberLayout(): ReactElement {
   const { backgroundTask, crashReporter } = useServices();
   useRealtime();
+  useAccountRefresh();
+  usePreferencesSync();
 
   useEffect(() => {
     backgroundTask.schedule().catch(crashReporter.recordError);
