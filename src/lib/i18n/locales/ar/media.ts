@@ -16,7 +16,7 @@ export const media = {
     image_unsupported: 'صيغة هذا الملف غير مدعومة. اختر صورة JPEG أو PNG أو WebP.',
     image_corrupt: 'هذه الصورة تالفة. جرّب صورة أخرى.',
     image_too_many_pixels: 'دقّة الصورة أكبر من ٥٠ ميغابكسل.',
-    upload_limit_reached: "وصلت إلى الحد اليومي وهو ٣٠٠ صورة. حاول غدًا.",
+    upload_limit_reached: 'وصلت إلى الحد اليومي وهو ٣٠٠ صورة. حاول غدًا.',
     upload_not_found: 'هذه الصورة لم تعد متاحة. أضفها من جديد.',
   },
 };

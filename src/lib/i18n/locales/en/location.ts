@@ -17,7 +17,7 @@ export const location = {
   search: {
     placeholder: 'Search for a town or district',
     empty: 'No place by that name. Try a nearby town, then drag the pin.',
-    offline: "Search needs a connection. You can still drag the pin.",
+    offline: 'Search needs a connection. You can still drag the pin.',
     credit: 'Place names from GeoNames (CC BY 4.0)',
   },
   preview: { area: 'Approximate area', pin: 'Map with a pin', open: 'Open the map' },

@@ -1,0 +1,5 @@
+import { useDraftStore } from './draftStore';
+
+export function useHasDraft(): boolean {
+  return useDraftStore((state) => state.draft !== null);
+}
