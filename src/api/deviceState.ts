@@ -27,10 +27,6 @@ export function subscribeToDeviceState(): void {
   });
 }
 
-export function useIsOnline(): boolean {
-  return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
-}
-
 export function useIsAppInForeground(): boolean {
   return useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
 }

@@ -1,7 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { DehydratedState, InfiniteData } from '@tanstack/react-query';
-import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import type {
+  PersistedClient,
+  PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
 
 type DehydratedQuery = DehydratedState['queries'][number];
 
@@ -31,7 +34,8 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
   buster: CACHE_VERSION,
   maxAge: MAX_CACHE_AGE_MS,
   dehydrateOptions: {
-    shouldDehydrateQuery: (query) => query.state.data !== undefined && query.meta?.persist !== false,
+    shouldDehydrateQuery: (query) =>
+      query.state.data !== undefined && query.meta?.persist !== false,
     shouldDehydrateMutation: () => false,
   },
 };

@@ -10,6 +10,7 @@ import {
 } from '@/features/chat/cacheUpdates';
 import { catchUpChat } from '@/features/chat/catchUp';
 import { showTypingIndicator } from '@/features/chat/typingStore';
+import { applyListingUpdate } from '@/features/listings/cacheUpdates';
 
 /** Routes each server event to the features whose data it changes. Returns the unsubscribers. */
 export function subscribeToCacheEvents(queryClient: QueryClient): (() => void)[] {
@@ -21,6 +22,7 @@ export function subscribeToCacheEvents(queryClient: QueryClient): (() => void)[]
     subscribeToServerEvent('typing:update', (update) => showTypingIndicator(update.conversationId)),
     subscribeToServerEvent('listing:update', (update) => {
       applyConversationListingUpdate(queryClient, update);
+      applyListingUpdate(queryClient, update.listing);
     }),
   ];
 }

@@ -1,4 +1,5 @@
 export const chat = {
+  title: 'المحادثة',
   list: {
     title: 'المحادثات',
     emptyTitle: 'لا محادثات بعد',
@@ -38,8 +39,7 @@ export const chat = {
     send: 'إرسال',
     attachPhoto: 'إرفاق صورة',
     shareLocation: 'مشاركة موقعي',
-    length: '{{length}} / {{maxLength}}',
-    tooLong: 'الحد الأقصى للرسالة {{maxLength}} حرف.',
+    tooLong: 'الرسالة طويلة: عدد أحرفها {{length}} والحد {{maxLength}}.',
     blocked: 'لقد حظرت هذا العضو.',
     deleted: 'حذف هذا العضو حسابه.',
     unblock: 'إلغاء الحظر',
@@ -49,7 +49,7 @@ export const chat = {
     removed: 'أُزيلت هذه الرسالة',
     openInMaps: 'افتح في الخرائط',
     mapsFailed: 'تعذّر فتح تطبيق الخرائط.',
-    photoFailed: 'تعذّر تحميل الصورة',
+    uploading: 'جارٍ رفع الصورة',
     tapToRetry: 'لم تُرسل. اضغط لإعادة المحاولة',
     copied: 'تم النسخ',
   },
@@ -71,15 +71,5 @@ export const chat = {
     viewProfile: 'عرض الملف الشخصي',
     viewListing: 'عرض الإعلان',
   },
-  location: {
-    title: 'مشاركة موقعي',
-    hint: 'حرّك الدبوس إن احتجت. سيظهر هذا الموقع بدقة لدى {{name}}.',
-    mapLabel: 'الموقع الذي ستشاركه',
-    send: 'إرسال الموقع',
-    permissionTitle: 'نحتاج إلى إذن الموقع',
-    permissionMessage: 'تستخدم بسطة موقعك لوضع الدبوس فقط، وستراجعه قبل إرساله.',
-    allow: 'السماح بالوصول إلى الموقع',
-    openSettings: 'فتح الإعدادات',
-    unavailable: 'تعذّر تحديد موقعك. تأكد من تشغيل خدمات الموقع.',
-  },
+  location: { note: 'سيظهر هذا الموقع بدقة لدى {{name}}.', send: 'إرسال الموقع' },
 };

@@ -1,4 +1,5 @@
 export const chat = {
+  title: 'Chat',
   list: {
     title: 'Chats',
     emptyTitle: 'No chats yet',
@@ -34,8 +35,7 @@ export const chat = {
     send: 'Send',
     attachPhoto: 'Attach a photo',
     shareLocation: 'Share my location',
-    length: '{{length}} / {{maxLength}}',
-    tooLong: 'A message can have up to {{maxLength}} characters.',
+    tooLong: 'Too long: {{length}} of {{maxLength}} characters.',
     blocked: 'You blocked this member.',
     deleted: 'This member deleted their account.',
     unblock: 'Unblock',
@@ -45,7 +45,7 @@ export const chat = {
     removed: 'This message was removed',
     openInMaps: 'Open in Maps',
     mapsFailed: "Couldn't open a maps app.",
-    photoFailed: "Couldn't load this photo",
+    uploading: 'Uploading photo',
     tapToRetry: 'Not sent. Tap to retry',
     copied: 'Copied',
   },
@@ -67,16 +67,5 @@ export const chat = {
     viewProfile: 'View profile',
     viewListing: 'View listing',
   },
-  location: {
-    title: 'Share my location',
-    hint: 'Move the pin if you need to. {{name}} will see this exact spot.',
-    mapLabel: 'The location to share',
-    send: 'Send location',
-    permissionTitle: 'Location access is needed',
-    permissionMessage:
-      'Basta uses your location only to place the pin, and you check it before it is sent.',
-    allow: 'Allow location',
-    openSettings: 'Open settings',
-    unavailable: "Couldn't find your location. Check that location services are on.",
-  },
+  location: { note: '{{name}} will see this exact spot.', send: 'Send location' },
 };

@@ -1,0 +1,81 @@
+import { type ReactElement, useCallback, useRef, useState } from 'react';
+import { type FlatList, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Conversation } from '@/api/conversations';
+import { OfflineBar } from '@/components/OfflineBar';
+import { FOOTER_PADDING } from '@/components/ScreenFooter';
+
+import type { ChatMessage } from '../messageContent';
+import { enqueueMessage, type OutboxContent } from '../outbox/outboxStore';
+import type { TimelineItem } from '../timeline';
+import { ConversationFooter } from './ConversationFooter';
+import { ConversationHeader } from './ConversationHeader';
+import { ConversationIntro } from './ConversationIntro';
+import { ListingStatusBanner } from './ListingStatusBanner';
+import { ListingStrip } from './ListingStrip';
+import { MessageList } from './MessageList';
+import { MessageMenu } from './MessageMenu';
+import { useMessageHistory } from './useMessageHistory';
+import { useReadReceipts } from './useReadReceipts';
+import { useTimeline } from './useTimeline';
+
+interface ConversationViewProps {
+  conversation: Conversation;
+}
+
+export function ConversationView({ conversation }: ConversationViewProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const history = useMessageHistory(conversation);
+  const timeline = useTimeline(conversation, history.messages);
+  useReadReceipts(conversation.id, history.messages);
+
+  const listRef = useRef<FlatList<TimelineItem>>(null);
+  const [menu, setMenu] = useState<{ message: ChatMessage; isOpen: boolean }>();
+  const openMenu = useCallback((message: ChatMessage) => setMenu({ message, isOpen: true }), []);
+
+  const send = (content: OutboxContent): void => {
+    enqueueMessage(conversation.id, content);
+    listRef.current?.scrollToOffset({ offset: 0 });
+  };
+
+  // The open keyboard covers the safe area, so the footer's padding for it slides behind.
+  const keyboardOffset = -Math.max(insets.bottom - FOOTER_PADDING, 0);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={keyboardOffset}
+      style={{ flex: 1 }}
+    >
+      <View className="flex-1 bg-background">
+        <View className="border-b border-border bg-surface" style={{ paddingTop: insets.top }}>
+          <OfflineBar />
+          <ConversationHeader conversation={conversation} />
+          <ListingStrip conversation={conversation} />
+        </View>
+        <ListingStatusBanner listing={conversation.listing} />
+        {timeline.length === 0 ? (
+          <ConversationIntro conversation={conversation} onSend={send} />
+        ) : (
+          <MessageList
+            ref={listRef}
+            conversation={conversation}
+            timeline={timeline}
+            history={history}
+            onOpenMenu={openMenu}
+          />
+        )}
+        <ConversationFooter conversation={conversation} onSend={send} />
+        {menu && (
+          <MessageMenu
+            {...menu}
+            otherMember={conversation.otherMember}
+            onClose={() => setMenu({ ...menu, isOpen: false })}
+          />
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Text } from '@/components/Text';
+
+import { type ChatMessage, getMessageContent, isOutboxMessage } from '../messageContent';
+import { retryMessage } from '../outbox/outboxStore';
+import { Bubble, type BubbleProps } from './Bubble';
+import { LocationBubble } from './LocationBubble';
+import { PhotoBubble } from './PhotoBubble';
+import { UnsentPhotoBubble } from './UnsentPhotoBubble';
+
+interface MessageBodyProps {
+  message: ChatMessage;
+  bubble: BubbleProps;
+}
+
+/** Chooses the bubble for the kind of `message`. Pressing a failed message sends it again. */
+export function MessageBody({ message, bubble }: MessageBodyProps): ReactElement {
+  const { t } = useTranslation('chat');
+  const content = getMessageContent(message);
+  const isFailed = isOutboxMessage(message) && message.status === 'failed';
+  const props = isFailed ? { ...bubble, onPress: () => retryMessage(message) } : bubble;
+  const isOwn = bubble.status !== null;
+
+  switch (content.kind) {
+    case 'text':
+      return (
+        <Bubble {...props} isFilled={isOwn}>
+          <Text color={isOwn ? 'on-primary' : 'foreground'}>{content.text}</Text>
+        </Bubble>
+      );
+    case 'photo':
+      return <UnsentPhotoBubble {...props} clientId={message.clientId} file={content.file} />;
+    case 'uploadedPhoto':
+      return <PhotoBubble {...props} photo={content.photo} />;
+    case 'location':
+      return <LocationBubble {...props} pin={content} />;
+    case 'offer':
+    case 'removed':
+      return (
+        <Bubble {...props} onLongPress={undefined}>
+          <Text color="foreground-muted">{t('message.removed')}</Text>
+        </Bubble>
+      );
+  }
+}
