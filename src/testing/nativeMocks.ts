@@ -44,3 +44,5 @@ jest.mock(
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),
 );
+
+jest.mock('socket.io-client', () => jest.requireActual('./socketMock'));

@@ -6,13 +6,11 @@ import { getAccount } from '@/features/session/sessionStore';
 
 import {
   addMessages,
-  findListedConversation,
   getCachedMessages,
-  restartQueries,
+  moveConversationToTop,
   setUnreadTotal,
   updateConversation,
 } from './chatCache';
-import { chatKeys } from './queryKeys';
 import { hideTypingIndicator } from './typingStore';
 
 export function applyNewMessage(queryClient: QueryClient, message: Message): void {
@@ -22,9 +20,7 @@ export function applyNewMessage(queryClient: QueryClient, message: Message): voi
   updateConversation(queryClient, conversationId, ({ lastMessage }) =>
     sequenceNumber >= (lastMessage?.sequenceNumber ?? 0) ? { lastMessage: message } : {},
   );
-  if (!findListedConversation(queryClient, conversationId)) {
-    void restartQueries(queryClient, chatKeys.list);
-  }
+  moveConversationToTop(queryClient, conversationId);
 
   if (message.senderId !== getAccount()?.id) {
     hideTypingIndicator(conversationId);

@@ -52,16 +52,20 @@ export function updateConversation(
 
   const { queryKey } = createConversationQuery(conversationId);
   queryClient.setQueryData(queryKey, (conversation) => conversation && applyChanges(conversation));
-  queryClient.setQueryData(
-    conversationListQuery.queryKey,
-    (data) =>
-      data && {
-        ...data,
-        pages: data.pages.map((page) => ({ ...page, items: page.items.map(applyChanges) })),
-      },
-  );
   refetchIfFetching(queryClient, queryKey);
+  updateListPages(queryClient, (items) => items.map(applyChanges));
   refetchIfFetching(queryClient, chatKeys.list);
+}
+
+/** Moves a conversation to the top of the Chats list, or refetches a list that lacks it. */
+export function moveConversationToTop(queryClient: QueryClient, conversationId: string): void {
+  const conversation = findListedConversation(queryClient, conversationId);
+  if (!conversation) return void restartQueries(queryClient, chatKeys.list);
+
+  updateListPages(queryClient, (items, pageIndex) => {
+    const otherItems = items.filter(({ id }) => id !== conversationId);
+    return pageIndex === 0 ? [conversation, ...otherItems] : otherItems;
+  });
 }
 
 export function setUnreadTotal(queryClient: QueryClient, unreadTotal: number): void {
@@ -69,10 +73,24 @@ export function setUnreadTotal(queryClient: QueryClient, unreadTotal: number): v
   refetchIfFetching(queryClient, chatKeys.unreadTotal);
 }
 
-/** Refetches active queries. Unlike invalidation alone, it also restarts a query's first fetch. */
-export async function restartQueries(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
+function updateListPages(
+  queryClient: QueryClient,
+  getItems: (items: Conversation[], pageIndex: number) => Conversation[],
+): void {
+  queryClient.setQueryData(
+    conversationListQuery.queryKey,
+    (data) =>
+      data && {
+        ...data,
+        pages: data.pages.map((page, index) => ({ ...page, items: getItems(page.items, index) })),
+      },
+  );
+}
+
+/** Invalidation alone would neither restart a first fetch nor refetch for a closed screen. */
+async function restartQueries(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
   await queryClient.cancelQueries({ queryKey });
-  await queryClient.invalidateQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey, refetchType: 'all' });
 }
 
 /** A response that is in flight may predate a socket event, and would overwrite its update. */

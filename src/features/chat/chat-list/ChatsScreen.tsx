@@ -10,15 +10,15 @@ import { ListSkeleton } from '@/components/ListSkeleton';
 import { PagedList } from '@/components/PagedList';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
+import { flattenPages } from '@/features/listings/queries';
 
 import { conversationListQuery } from '../queries';
 import { ConversationRow } from './ConversationRow';
-import { sortConversations } from './sortConversations';
 
 export function ChatsScreen(): ReactElement {
   const { t } = useTranslation('chat');
   const router = useRouter();
-  const query = useInfiniteQuery({ ...conversationListQuery, select: sortConversations });
+  const query = useInfiniteQuery({ ...conversationListQuery, select: flattenPages });
 
   return (
     <Screen header={<LargeTitleHeader title={t('list.title')} />}>

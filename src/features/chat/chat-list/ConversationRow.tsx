@@ -14,7 +14,6 @@ import { joinDetails } from '@/lib/format';
 
 import { ListingThumbnail } from '../ListingThumbnail';
 import { getMemberName } from '../memberName';
-import { getActivityTime } from './sortConversations';
 import { useConversationPreview } from './useConversationPreview';
 
 interface ConversationRowProps {
@@ -32,9 +31,9 @@ export const ConversationRow = memo(function ConversationRow({
   const router = useRouter();
   const preview = useConversationPreview(conversation);
 
-  const { id, listing, otherMember, unreadCount } = conversation;
+  const { id, listing, lastMessage, otherMember, unreadCount } = conversation;
   const name = getMemberName(otherMember);
-  const time = formatListTime(getActivityTime(conversation));
+  const time = lastMessage && formatListTime(lastMessage.sentAt);
   const isUnread = unreadCount > 0;
   const unreadLabel = isUnread && t('list.unread', { count: unreadCount });
 

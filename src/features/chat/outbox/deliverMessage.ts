@@ -49,6 +49,7 @@ export async function deliverMessage(
       senderId,
       photo,
       isRemoved: false,
+      readAt: null,
     });
   }
 }

@@ -71,5 +71,12 @@ export const chat = {
     viewProfile: 'عرض الملف الشخصي',
     viewListing: 'عرض الإعلان',
   },
+  errors: {
+    own_listing: 'هذا إعلانك أنت.',
+    conversation_limit_reached: 'بدأت محادثات كثيرة خلال الساعة الماضية. حاول لاحقًا.',
+    listing_unavailable: 'لم يعد هذا الإعلان متاحًا.',
+    member_unavailable: 'لا يمكن لهذا العضو استقبال الرسائل.',
+    client_id_conflict: 'تعذّر إرسال هذه الرسالة. احذفها واكتبها من جديد.',
+  },
   location: { note: 'سيظهر هذا الموقع بدقة لدى {{name}}.', send: 'إرسال الموقع' },
 };

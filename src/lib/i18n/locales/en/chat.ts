@@ -67,5 +67,12 @@ export const chat = {
     viewProfile: 'View profile',
     viewListing: 'View listing',
   },
+  errors: {
+    own_listing: 'This is your own listing.',
+    conversation_limit_reached: "You've started a lot of chats in the last hour. Try again later.",
+    listing_unavailable: 'This listing is no longer available.',
+    member_unavailable: "This member can't receive messages.",
+    client_id_conflict: "This message can't be sent. Delete it and write it again.",
+  },
   location: { note: '{{name}} will see this exact spot.', send: 'Send location' },
 };

@@ -1,0 +1,85 @@
+import { apiMock } from '@/testing/apiMock';
+import { createMockServices } from '@/testing/mockServices';
+import { socketMock } from '@/testing/socketMock';
+
+import { configureApiClient } from './client';
+import { connectSocket, disconnectSocket, emitClientEvent } from './socket';
+import { clearTokens, loadTokens, setTokens } from './tokens';
+
+const NEW_TOKENS = { accessToken: 'new-access', refreshToken: 'new-refresh' };
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  const { apiUrl, tokenStore } = createMockServices();
+  configureApiClient({ apiUrl, onRefreshRefused: clearTokens });
+  await loadTokens(tokenStore);
+  await setTokens({ accessToken: 'first-access', refreshToken: 'first-refresh' });
+  connectSocket();
+  socketMock.acceptConnection();
+});
+
+afterEach(disconnectSocket);
+
+it('authenticates with the access token', () => {
+  expect(socketMock.credentials).toEqual({ token: 'first-access' });
+});
+
+it('reconnects with a refreshed token after the server closes the socket', async () => {
+  apiMock.onPost('/auth/refresh').reply(200, NEW_TOKENS);
+
+  socketMock.closeConnection('io server disconnect');
+  await jest.runOnlyPendingTimersAsync();
+
+  expect(socketMock).toMatchObject({ active: true, credentials: { token: 'new-access' } });
+});
+
+it('reconnects with a refreshed token after the server refuses the connection', async () => {
+  apiMock.onPost('/auth/refresh').reply(200, NEW_TOKENS);
+  socketMock.closeConnection('transport close');
+
+  socketMock.refuseConnection();
+  await jest.runOnlyPendingTimersAsync();
+
+  expect(socketMock).toMatchObject({ active: true, credentials: { token: 'new-access' } });
+});
+
+it('doubles the delay after each failed refresh', async () => {
+  const startTime = Date.now();
+  const requestTimes: number[] = [];
+  apiMock.onPost('/auth/refresh').reply(() => {
+    requestTimes.push(Date.now() - startTime);
+    return [503];
+  });
+
+  socketMock.closeConnection('io server disconnect');
+  await jest.advanceTimersByTimeAsync(8_000);
+
+  expect(requestTimes).toEqual([500, 1_500, 3_500, 7_500]);
+});
+
+it('does not refresh the token after a transport failure', async () => {
+  socketMock.closeConnection('transport close');
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(apiMock.history.post).toEqual([]);
+});
+
+it('stays closed when it is disconnected during a refresh', async () => {
+  apiMock.onPost('/auth/refresh').reply(() => {
+    disconnectSocket();
+    return [200, NEW_TOKENS];
+  });
+
+  socketMock.closeConnection('io server disconnect');
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(socketMock.active).toBe(false);
+});
+
+it('drops an event while disconnected', () => {
+  socketMock.closeConnection('transport close');
+
+  emitClientEvent('typing:start', { conversationId: 'conversation-1' });
+
+  expect(socketMock.emit).not.toHaveBeenCalled();
+});
