@@ -7,6 +7,8 @@ from celery.beat import Scheduler, Service
 
 
 def start_embedded_worker(celery: Celery) -> None:
+    # The worker thread looks tasks up in the default application.
+    celery.set_default()
     celery.conf.broker_transport_options = {"polling_interval": 0.05}
     worker = celery.WorkController(pool_cls="solo", concurrency=1, prefetch_multiplier=0)
     beat = Service(celery, scheduler_cls=Scheduler)
