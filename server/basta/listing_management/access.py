@@ -11,8 +11,9 @@ from basta.core.errors import ForbiddenError
 from basta.listings.errors import ListingUnavailableError
 from basta.listings.models import Listing
 from basta.listings.schemas import CARD_LOADER_OPTIONS
-from basta.listings.status import lock_listings
 from basta.listings.visibility import exclude_hidden_owners
+from basta.offers.locking import lock_listing_for_change
+from basta.offers.queries import can_view_through_offer
 
 
 def get_visible_listing(session: Session, viewer: User, listing_id: UUID) -> Listing:
@@ -36,7 +37,7 @@ def check_ownership(session: Session, user: User, listing_id: UUID) -> None:
 
 def lock_own_listing(session: Session, user: User, listing_id: UUID) -> Listing:
     check_ownership(session, user, listing_id)
-    listing = next(iter(lock_listings(session, [listing_id])), None)
+    listing = lock_listing_for_change(session, listing_id)
     if listing is None:
         raise ListingUnavailableError
     return listing
@@ -50,4 +51,5 @@ def _can_view(session: Session, viewer: User, listing: Listing) -> bool:
         listing.status == "active"
         or listing.owner_id == viewer.id
         or bool(session.scalar(select(has_conversation)))
+        or can_view_through_offer(session, listing.id, viewer.id)
     )

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from basta.accounts.models import User
+from basta.chat.listing_changes import announce_listing_change
 from basta.core.clock import get_current_time
 from basta.core.errors import ApiError, InvalidFieldsError
 from basta.listing_management.access import lock_own_listing
@@ -15,6 +16,9 @@ from basta.listing_management.schemas import ListingChanges
 from basta.listings.browse import resolve_point
 from basta.listings.models import Listing, ListingStatus
 from basta.listings.status import InvalidTransitionError, set_listing_status
+from basta.matching.tasks import queue_match_notifications
+from basta.offers.listing_changes import handle_listing_change
+from basta.reviews.deals import record_completion
 
 STATUS_FIELDS = {"status", "counterparty_id"}
 # Changing any other column, or the photos, invalidates the offers that the listing is in.
@@ -36,6 +40,7 @@ def update_listing(
         _change_status(session, listing, changes.status, changes.counterparty_id)
     if has_edits:
         _edit_content(session, listing, changes)
+    queue_match_notifications(session, listing)
     return listing
 
 
@@ -59,6 +64,10 @@ def _change_status(
         raise InvalidFieldsError({"counterpartyId": "invalid"}, message)
 
     set_listing_status(session, listing, status, counterparty_id)
+    handle_listing_change(session, listing, "released" if status == "active" else status)
+    if status == "completed":
+        record_completion(session, listing)
+    announce_listing_change(session, listing, previous_status)
 
 
 def _edit_content(session: Session, listing: Listing, changes: ListingChanges) -> None:
@@ -74,6 +83,9 @@ def _edit_content(session: Session, listing: Listing, changes: ListingChanges) -
     has_moved = listing.public_point != previous_public_point
     if has_moved or has_new_photos or changed_columns.keys() - {"lat", "lng"}:
         listing.updated_at = get_current_time()
+    if has_new_photos or changed_columns.keys() - IMMATERIAL_COLUMNS:
+        announce_listing_change(session, listing, listing.status)
+        handle_listing_change(session, listing, "edited")
 
 
 def _find_changed_columns(listing: Listing, changes: ListingChanges) -> dict[str, Any]:

@@ -3,6 +3,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from basta.accounts.models import User
+from basta.core.job_outbox import enqueue_job
 from basta.core.rate_limits import RateLimit, consume_rate_limit
 from basta.listing_management.content import build_photos, resolve_terms
 from basta.listing_management.schemas import NewListing
@@ -10,6 +11,8 @@ from basta.listings.browse import resolve_point
 from basta.listings.filters import get_local_currency
 from basta.listings.models import Listing
 from basta.listings.public_point import compute_public_point
+from basta.matching.tasks import queue_match_notifications
+from basta.saved_searches.tasks import notify_saved_searches
 
 NEW_LISTINGS_LIMIT = RateLimit("new listings", RateLimitItemPerDay(100), "listing_limit_reached")
 
@@ -46,4 +49,6 @@ def publish_listing(session: Session, owner: User, fields: NewListing) -> tuple[
     )
     session.add(listing)
     session.flush()
+    enqueue_job(session, notify_saved_searches, listing.id)
+    queue_match_notifications(session, listing)
     return listing, True

@@ -4,10 +4,14 @@ from sqlalchemy import exists, select
 from sqlalchemy.orm import Session
 
 from basta.accounts.models import User
+from basta.chat.listing_changes import announce_listing_change
 from basta.chat.models import Conversation
 from basta.listing_management.access import check_ownership
 from basta.listings.models import Listing
-from basta.listings.status import lock_listings, set_listing_status
+from basta.listings.status import set_listing_status
+from basta.offers.listing_changes import handle_listing_change
+from basta.offers.locking import lock_listing_for_change
+from basta.offers.queries import is_listing_referenced
 
 
 def delete_own_listing(session: Session, owner: User, listing_id: UUID) -> None:
@@ -17,7 +21,7 @@ def delete_own_listing(session: Session, owner: User, listing_id: UUID) -> None:
 
 def remove_listing(session: Session, listing_id: UUID) -> None:
     """Archive the listing if a conversation or an offer refers to it; otherwise delete it."""
-    listing = next(iter(lock_listings(session, [listing_id])), None)
+    listing = lock_listing_for_change(session, listing_id)
     if listing is None or listing.status == "archived":
         return
     # FOR UPDATE waits for a conversation that is being opened, and blocks a later one.
@@ -33,7 +37,11 @@ def archive_listing(session: Session, listing: Listing) -> None:
     """Archive a locked listing, and end the offers that it is in."""
     previous_status = listing.status
     set_listing_status(session, listing, "archived")
+    handle_listing_change(session, listing, "deleted")
+    announce_listing_change(session, listing, previous_status)
 
 
 def _is_referenced(session: Session, listing: Listing) -> bool:
+    if is_listing_referenced(session, listing.id):
+        return True
     return bool(session.scalar(select(exists().where(Conversation.listing_id == listing.id))))
