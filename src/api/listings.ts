@@ -1,3 +1,5 @@
+import { HttpStatusCode } from 'axios';
+
 import { apiClient } from './client';
 import type { paths } from './schema.generated';
 import type { Schemas } from './types';
@@ -51,9 +53,10 @@ export async function getListingContacts(listingId: string): Promise<ListingCont
   return data.items;
 }
 
-export async function createListing(listing: NewListing): Promise<Listing> {
-  const { data } = await apiClient.post<Listing>('/listings', listing);
-  return data;
+/** `isNew` is false when an earlier request with the same `clientId` had stored the listing. */
+export async function createListing(body: NewListing): Promise<{ listing: Listing; isNew: boolean }> {
+  const { data, status } = await apiClient.post<Listing>('/listings', body);
+  return { listing: data, isNew: status === HttpStatusCode.Created };
 }
 
 export async function updateListing(listingId: string, changes: ListingChanges): Promise<Listing> {

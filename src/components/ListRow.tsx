@@ -10,7 +10,7 @@ import { Text } from './Text';
 
 const ROW_CLASSES = 'min-h-[60px] flex-row items-center gap-3 px-3.5 py-2';
 
-interface ListRowProps extends Pick<ViewProps, 'role' | 'aria-checked'> {
+export interface ListRowProps extends Pick<ViewProps, 'role' | 'aria-checked'> {
   title: string;
   subtitle?: string;
   value?: string;

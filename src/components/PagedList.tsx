@@ -1,6 +1,6 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
 
 import { ErrorBanner } from './ErrorBanner';
@@ -13,6 +13,7 @@ const maintainVisibleContentPosition = { disabled: true };
 
 export interface PagedListProps<Item> extends FlashListProps<Item> {
   query: UseInfiniteQueryResult;
+  ref?: Ref<FlashListRef<Item>>;
 }
 
 /** A list of an infinite query, with pull to refresh, paging, and a retry for a failed page. */

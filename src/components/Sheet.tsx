@@ -20,6 +20,8 @@ export interface SheetState {
 
 interface SheetProps extends SheetState {
   title?: string;
+  /** The accessible name of a sheet whose content draws its own title. */
+  label?: string;
   description?: string;
   children?: ReactNode;
 }
@@ -94,6 +96,7 @@ function SheetHandle(): ReactElement {
 
 function SheetContent({
   title,
+  label = title,
   description,
   children,
 }: Omit<SheetProps, keyof SheetState>): ReactElement {
@@ -113,7 +116,7 @@ function SheetContent({
       <View
         role="dialog"
         aria-modal
-        aria-label={title}
+        aria-label={label}
         className="gap-3.5 px-4 pt-1.5"
         style={{ paddingBottom: Math.max(insets.bottom, 16) }}
       >

@@ -1,0 +1,35 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
+
+import { PullToRefresh } from '@/components/PullToRefresh';
+import { QueryState } from '@/components/QueryState';
+import { ListingGrid } from '@/features/listings/ListingGrid';
+import type { ListingPair } from '@/features/listings/ListingGridRow';
+import { ListingGridSkeleton } from '@/features/listings/ListingGridSkeleton';
+
+import { useBrowseStore } from './browseStore';
+import { EmptyResults } from './EmptyResults';
+import { useNearbyListings } from './useNearbyListings';
+
+export function BrowseResults(): ReactElement {
+  const filters = useBrowseStore((state) => state.filters);
+  const query = useNearbyListings(filters);
+  const gridRef = useRef<FlashListRef<ListingPair>>(null);
+
+  useEffect(() => {
+    gridRef.current?.scrollToTop({ animated: false });
+  }, [filters]);
+
+  return (
+    <QueryState
+      query={query}
+      skeleton={<ListingGridSkeleton />}
+      isEmpty={(listings) => listings.length === 0}
+      empty={
+        <EmptyResults filters={filters} refreshControl={<PullToRefresh refetch={query.refetch} />} />
+      }
+    >
+      {(listings) => <ListingGrid ref={gridRef} listings={listings} query={query} />}
+    </QueryState>
+  );
+}

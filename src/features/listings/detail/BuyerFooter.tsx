@@ -1,0 +1,33 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { ListingSummary } from '@/api/listings';
+import { Button } from '@/components/Button';
+import { ScreenFooter } from '@/components/ScreenFooter';
+import { useOpenConversation } from '@/features/chat/useOpenConversation';
+
+interface BuyerFooterProps {
+  listing: ListingSummary;
+}
+
+export function BuyerFooter({ listing }: BuyerFooterProps): ReactElement {
+  const { t } = useTranslation('listings');
+  const openConversation = useOpenConversation();
+  const isActive = listing.status === 'active';
+
+  return (
+    <ScreenFooter>
+      <View className="flex-row flex-wrap gap-2.5">
+        <Button
+          label={t(isActive ? 'detail.chat' : 'detail.openChat')}
+          icon={MessageCircle}
+          isBusy={openConversation.isPending}
+          onPress={() => openConversation.mutate(listing.id)}
+          className="grow"
+        />
+      </View>
+    </ScreenFooter>
+  );
+}

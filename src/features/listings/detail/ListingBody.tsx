@@ -1,0 +1,44 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Listing } from '@/api/listings';
+import { Banner } from '@/components/Banner';
+import { Text } from '@/components/Text';
+import { MapPreview } from '@/features/location/MapPreview';
+import { getLanguage } from '@/lib/i18n';
+
+import { SellerCard } from './SellerCard';
+import { StatusBanner } from './StatusBanner';
+
+interface ListingBodyProps {
+  listing: Listing;
+}
+
+/** The part of the detail screen that list data cannot show. */
+export function ListingBody({ listing }: ListingBodyProps): ReactElement {
+  const { t } = useTranslation('listings');
+  const place = (getLanguage() === 'ar' && listing.placeNameAr) || listing.placeName;
+
+  return (
+    <View className="gap-3.5">
+      <StatusBanner listing={listing} />
+      {listing.wants ? (
+        <Banner tone="swap" icon={ArrowLeftRight} title={t('detail.wants')} message={listing.wants} />
+      ) : null}
+      {listing.description ? <Text selectable>{listing.description}</Text> : null}
+      <SellerCard seller={listing.owner} />
+      <View className="gap-1.5">
+        <MapPreview
+          center={{ lat: listing.publicLat, lng: listing.publicLng }}
+          variant="area"
+          className="h-40"
+        />
+        <Text variant="secondary" color="foreground-muted" className="px-1">
+          {t('detail.near', { place })}
+        </Text>
+      </View>
+    </View>
+  );
+}

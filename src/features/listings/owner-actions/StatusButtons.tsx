@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { ListingStatus } from '@/api/listings';
+import { Button } from '@/components/Button';
+
+import type { OwnerStatus } from './mutations';
+import { NEXT_STATUSES } from './nextStatuses';
+
+interface StatusButtonsProps {
+  status: ListingStatus;
+  onSelect: (status: OwnerStatus) => void;
+}
+
+export function StatusButtons({ status, onSelect }: StatusButtonsProps): ReactElement | null {
+  const { t } = useTranslation('listings');
+  if (NEXT_STATUSES[status].length === 0) return null;
+  return (
+    <View className="flex-row gap-2">
+      {NEXT_STATUSES[status].map((nextStatus) => (
+        <Button
+          key={nextStatus}
+          label={t(`actions.${nextStatus}`)}
+          variant="secondary"
+          size="small"
+          onPress={() => onSelect(nextStatus)}
+          className="flex-1"
+        />
+      ))}
+    </View>
+  );
+}
