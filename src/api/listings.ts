@@ -54,7 +54,9 @@ export async function getListingContacts(listingId: string): Promise<ListingCont
 }
 
 /** `isNew` is false when an earlier request with the same `clientId` had stored the listing. */
-export async function createListing(body: NewListing): Promise<{ listing: Listing; isNew: boolean }> {
+export async function createListing(
+  body: NewListing,
+): Promise<{ listing: Listing; isNew: boolean }> {
   const { data, status } = await apiClient.post<Listing>('/listings', body);
   return { listing: data, isNew: status === HttpStatusCode.Created };
 }

@@ -24,7 +24,13 @@ export function OptionSheet<Value extends string>({
       <View role="radiogroup" aria-label={label}>
         <ListGroup>
           {options.map((option) => (
-            <RadioRow key={option.value} title={option.label} icon={option.icon} isSelected={option.value === value} onSelect={() => selectValue(option.value)} />
+            <RadioRow
+              key={option.value}
+              title={option.label}
+              icon={option.icon}
+              isSelected={option.value === value}
+              onSelect={() => selectValue(option.value)}
+            />
           ))}
         </ListGroup>
       </View>

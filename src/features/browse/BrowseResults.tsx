@@ -1,4 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
 import { useEffect, useRef, type ReactElement } from 'react';
 
 import { PullToRefresh } from '@/components/PullToRefresh';
@@ -16,6 +17,8 @@ export function BrowseResults(): ReactElement {
   const query = useNearbyListings(filters);
   const gridRef = useRef<FlashListRef<ListingPair>>(null);
 
+  useScrollToTop(gridRef);
+
   useEffect(() => {
     gridRef.current?.scrollToTop({ animated: false });
   }, [filters]);
@@ -26,7 +29,10 @@ export function BrowseResults(): ReactElement {
       skeleton={<ListingGridSkeleton />}
       isEmpty={(listings) => listings.length === 0}
       empty={
-        <EmptyResults filters={filters} refreshControl={<PullToRefresh refetch={query.refetch} />} />
+        <EmptyResults
+          filters={filters}
+          refreshControl={<PullToRefresh refetch={query.refetch} />}
+        />
       }
     >
       {(listings) => <ListingGrid ref={gridRef} listings={listings} query={query} />}

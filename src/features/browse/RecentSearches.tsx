@@ -29,7 +29,12 @@ export function RecentSearches({ searches, onSelect }: RecentSearchesProps): Rea
         <Text role="heading" variant="secondary" weight="bold" color="foreground-muted">
           {t('recentSearches')}
         </Text>
-        <Button label={t('clearRecent')} variant="plain" size="small" onPress={clearRecentSearches} />
+        <Button
+          label={t('clearRecent')}
+          variant="plain"
+          size="small"
+          onPress={clearRecentSearches}
+        />
       </View>
       <ListGroup>
         {searches.map((search) => (

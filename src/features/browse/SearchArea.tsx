@@ -59,7 +59,9 @@ export function SearchArea({ children }: SearchAreaProps): ReactElement {
         <View aria-hidden={showsRecentSearches} className="flex-1">
           {children}
         </View>
-        {showsRecentSearches && <RecentSearches searches={recentSearches} onSelect={submitSearch} />}
+        {showsRecentSearches && (
+          <RecentSearches searches={recentSearches} onSelect={submitSearch} />
+        )}
       </View>
     </>
   );

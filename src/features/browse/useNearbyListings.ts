@@ -9,7 +9,9 @@ import { useIsOnline } from '@/lib/useIsOnline';
 import type { BrowseFilters } from './filters';
 
 /** `data` is the flat list of the loaded pages. */
-export function useNearbyListings(filters: BrowseFilters): UseInfiniteQueryResult<ListingSummary[]> {
+export function useNearbyListings(
+  filters: BrowseFilters,
+): UseInfiniteQueryResult<ListingSummary[]> {
   const { homeLat, homeLng, radiusKm } = useAccount();
   const isOnline = useIsOnline();
   const search: ListingSearch = { ...filters, lat: homeLat, lng: homeLng, radiusKm };

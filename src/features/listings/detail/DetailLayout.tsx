@@ -24,7 +24,12 @@ interface DetailLayoutProps {
 }
 
 /** Photos run under the status bar; the toolbar gains a background once they have scrolled away. */
-export function DetailLayout({ photos, toolbar, footer, children }: DetailLayoutProps): ReactElement {
+export function DetailLayout({
+  photos,
+  toolbar,
+  footer,
+  children,
+}: DetailLayoutProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();

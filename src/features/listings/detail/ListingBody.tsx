@@ -25,7 +25,12 @@ export function ListingBody({ listing }: ListingBodyProps): ReactElement {
     <View className="gap-3.5">
       <StatusBanner listing={listing} />
       {listing.wants ? (
-        <Banner tone="swap" icon={ArrowLeftRight} title={t('detail.wants')} message={listing.wants} />
+        <Banner
+          tone="swap"
+          icon={ArrowLeftRight}
+          title={t('detail.wants')}
+          message={listing.wants}
+        />
       ) : null}
       {listing.description ? <Text selectable>{listing.description}</Text> : null}
       <SellerCard seller={listing.owner} />

@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 
 import { ApiError } from '@/api/errors';
@@ -17,11 +18,8 @@ import { ListingHeadline } from './ListingHeadline';
 import { OwnerFooter } from './OwnerFooter';
 import { UnavailableListing } from './UnavailableListing';
 
-interface ListingScreenProps {
-  listingId: string;
-}
-
-export function ListingScreen({ listingId }: ListingScreenProps): ReactElement {
+export function ListingScreen(): ReactElement {
+  const { id: listingId } = useLocalSearchParams<{ id: string }>();
   const queryClient = useQueryClient();
   const query = useListing(listingId);
   const openedListing = useOpenedListing(listingId);

@@ -45,7 +45,11 @@ export function PhotoCarousel({ photos, height }: PhotoCarouselProps): ReactElem
           </Pressable>
         ))}
       </ScrollView>
-      <PhotoViewer photos={photos} initialIndex={viewerIndex} onClose={() => setViewerIndex(null)} />
+      <PhotoViewer
+        photos={photos}
+        initialIndex={viewerIndex}
+        onClose={() => setViewerIndex(null)}
+      />
     </>
   );
 }

@@ -60,7 +60,9 @@ export function MyListingsScreen(): ReactElement {
             query={query}
             data={listings}
             keyExtractor={(listing) => listing.id}
-            renderItem={({ item }) => <OwnListingRow listing={item} onAction={actions.startAction} />}
+            renderItem={({ item }) => (
+              <OwnListingRow listing={item} onAction={actions.startAction} />
+            )}
           />
         )}
       </QueryState>

@@ -1,3 +1,4 @@
+import User from 'lucide-react-native/icons/user';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,7 +10,6 @@ import { IconTile } from '@/components/IconTile';
 import { ListGroup } from '@/components/ListGroup';
 import { RadioRow } from '@/components/RadioRow';
 import { Spinner } from '@/components/Spinner';
-import User from 'lucide-react-native/icons/user';
 
 import { useListing, useListingContacts } from '../queries';
 import type { StatusChange } from './mutations';

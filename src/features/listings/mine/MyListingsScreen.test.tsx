@@ -1,0 +1,86 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import type { OwnListing } from '@/api/listings';
+import { apiMock } from '@/testing/apiMock';
+import { createListing } from '@/testing/createListing';
+import { renderWithProviders } from '@/testing/renderWithProviders';
+
+import { MyListingsScreen } from './MyListingsScreen';
+
+const chair: OwnListing = { ...createListing({ ownerId: 'member-1' }), conversationCount: 0 };
+
+function renderListings(listings: OwnListing[]): void {
+  apiMock.onGet('/listings/mine').reply(({ params }) => {
+    const items = listings.filter((listing) => listing.status === params.status);
+    return [200, { items, nextCursor: null }];
+  });
+  renderWithProviders(<MyListingsScreen />);
+}
+
+async function pressButton(name: string): Promise<void> {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+test('a row shows its number of chats', async () => {
+  renderListings([{ ...chair, conversationCount: 3 }]);
+
+  expect(await screen.findByText(/^3 chats/)).toBeVisible();
+});
+
+test('a segment shows the listings of its status', async () => {
+  renderListings([chair, { ...chair, id: 'listing-2', title: 'City bike', status: 'reserved' }]);
+  await screen.findByText('Reading chair');
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Reserved' }));
+
+  expect(await screen.findByText('City bike')).toBeVisible();
+  expect(screen.queryByText('Reading chair')).toBeNull();
+});
+
+test('the empty state leads to the editor', async () => {
+  renderListings([]);
+
+  await pressButton('Post an item');
+
+  expect(router.push).toHaveBeenCalledWith('/listings/new');
+});
+
+test('a reserved row leaves Active before the server answers', async () => {
+  renderListings([chair]);
+  apiMock.onPatch('/listings/listing-1').reply(() => new Promise(() => undefined));
+
+  await pressButton('Mark reserved');
+
+  await waitFor(() => expect(screen.queryByText('Reading chair')).toBeNull());
+});
+
+test('a failed status change restores the row and says why', async () => {
+  renderListings([chair]);
+  await screen.findByText('Reading chair');
+  apiMock.reset();
+  apiMock.onAny().networkError();
+
+  await pressButton('Mark reserved');
+
+  expect(await screen.findByRole('status')).toHaveTextContent(/connect/);
+  expect(await screen.findByText('Reading chair')).toBeVisible();
+});
+
+test('completing asks for confirmation first', async () => {
+  renderListings([chair]);
+
+  await pressButton('Mark completed');
+
+  expect(await screen.findByText('Sold or swapped?')).toBeVisible();
+  expect(apiMock.history.patch).toEqual([]);
+});
+
+test("a row's menu opens the editor", async () => {
+  renderListings([chair]);
+  await pressButton('More options for Reading chair');
+
+  await pressButton('Edit');
+
+  expect(router.push).toHaveBeenCalledWith('/listings/listing-1/edit');
+});
