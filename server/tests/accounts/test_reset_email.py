@@ -6,8 +6,8 @@ import pytest
 from aiosmtpd.controller import Controller
 
 from basta.core.mail import SmtpMailer
+from dev.network import find_free_port
 from tests.support.accounts import EMAIL, NEW_PASSWORD, extract_reset_code, post_registration
-from tests.support.network import find_free_port
 
 
 class Inbox:

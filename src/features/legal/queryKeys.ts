@@ -1,0 +1,3 @@
+export const legalKeys = {
+  operatorContact: ['operatorContact'] as const,
+};

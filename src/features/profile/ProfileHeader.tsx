@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { Avatar } from '@/components/Avatar';
+import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
+import { useAccount } from '@/features/session/useAccount';
+import { formatMonthYear } from '@/lib/dates';
+import { formatRating, joinDetails } from '@/lib/format';
+
+export function ProfileHeader(): ReactElement {
+  const { t } = useTranslation('profile');
+  const { id, displayName, avatarUrl, ratingAverage, ratingCount, createdAt } = useAccount();
+  const details = joinDetails([
+    ratingAverage !== null && formatRating(ratingAverage, ratingCount),
+    t('joined', { date: formatMonthYear(createdAt) }),
+  ]);
+
+  return (
+    <View className="flex-row items-center gap-3 pt-2">
+      <Pressable
+        role="button"
+        accessibilityHint={t('openPublicProfile')}
+        onPress={() => router.push(`/members/${id}`)}
+        className="flex-1 flex-row items-center gap-3.5 active:opacity-70"
+      >
+        <Avatar name={displayName} url={avatarUrl} size={60} />
+        <View className="flex-1">
+          <Text variant="title" numberOfLines={2}>
+            {displayName}
+          </Text>
+          <Text variant="secondary" color="foreground-muted">
+            {details}
+          </Text>
+        </View>
+      </Pressable>
+      <IconButton
+        icon={Pencil}
+        label={t('edit.title')}
+        onPress={() => router.push('/edit-profile')}
+      />
+    </View>
+  );
+}
