@@ -237,6 +237,49 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_preferences")),
     )
     op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column("reported_user_id", sa.Uuid(), nullable=False),
+        sa.Column("target_type", sa.Text(), nullable=False),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("details", sa.Text(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("is_content_removed", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(status = 'open') = (closed_at IS NULL)", name=op.f("ck_reports_closed_at")
+        ),
+        sa.CheckConstraint(
+            "status IN ('open', 'dismissed', 'actioned')", name=op.f("ck_reports_status")
+        ),
+        sa.CheckConstraint(
+            "target_type IN ('listing', 'message', 'user')", name=op.f("ck_reports_target_type")
+        ),
+        sa.CheckConstraint(
+            "reporter_id <> reported_user_id", name=op.f("ck_reports_distinct_members")
+        ),
+        sa.ForeignKeyConstraint(
+            ["reported_user_id"], ["users.id"], name=op.f("fk_reports_reported_user_id")
+        ),
+        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+    )
+    op.create_index(op.f("ix_reports_created_at_id"), "reports", ["created_at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_reports_reported_user_id"), "reports", ["reported_user_id"], unique=False
+    )
+    op.create_index(op.f("ix_reports_target_id"), "reports", ["target_id"], unique=False)
+    op.create_index(
+        op.f("ix_reports_target_id_reporter_id"),
+        "reports",
+        ["target_id", "reporter_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_table(
         "reset_codes",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("code_digest", sa.Text(), nullable=False),
@@ -287,6 +330,32 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("upload_id", "user_id", name=op.f("pk_upload_grants")),
     )
     op.create_index(op.f("ix_upload_grants_user_id"), "upload_grants", ["user_id"], unique=False)
+    op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("action", sa.Text(), nullable=False),
+        sa.Column("moderator_id", sa.Uuid(), nullable=True),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("report_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "action IN ('report_dismissed', 'content_removed', 'member_suspended', 'suspension_lifted', 'moderator_granted', 'moderator_revoked')",
+            name=op.f("ck_audit_entries_action"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["users.id"], name=op.f("fk_audit_entries_member_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["moderator_id"], ["users.id"], name=op.f("fk_audit_entries_moderator_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["report_id"], ["reports.id"], name=op.f("fk_audit_entries_report_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(
+        op.f("ix_audit_entries_created_at_id"), "audit_entries", ["created_at", "id"], unique=False
+    )
     op.create_table(
         "conversations",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -376,6 +445,19 @@ def upgrade() -> None:
         "notified_matches",
         ["other_listing_id"],
         unique=False,
+    )
+    op.create_table(
+        "report_snapshots",
+        sa.Column("report_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=True),
+        sa.Column("text", sa.Text(), nullable=True),
+        sa.Column("message_kind", sa.Text(), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["report_id"], ["reports.id"], name=op.f("fk_report_snapshots_report_id")
+        ),
+        sa.PrimaryKeyConstraint("report_id", name=op.f("pk_report_snapshots")),
     )
     op.create_table(
         "socket_connections",
@@ -474,6 +556,28 @@ def upgrade() -> None:
         ["conversation_id"],
         unique=True,
         postgresql_where=sa.text("status IN ('pending', 'accepted')"),
+    )
+    op.create_table(
+        "report_snapshot_photos",
+        sa.Column("report_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("upload_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["report_id"],
+            ["report_snapshots.report_id"],
+            name=op.f("fk_report_snapshot_photos_report_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["upload_id"], ["uploads.id"], name=op.f("fk_report_snapshot_photos_upload_id")
+        ),
+        sa.PrimaryKeyConstraint("report_id", "position", name=op.f("pk_report_snapshot_photos")),
+    )
+    op.create_index(
+        op.f("ix_report_snapshot_photos_upload_id"),
+        "report_snapshot_photos",
+        ["upload_id"],
+        unique=False,
     )
     op.create_table(
         "messages",
@@ -595,6 +699,8 @@ def downgrade() -> None:
     op.drop_table("offer_items")
     op.drop_index(op.f("ix_messages_upload_id"), table_name="messages")
     op.drop_table("messages")
+    op.drop_index(op.f("ix_report_snapshot_photos_upload_id"), table_name="report_snapshot_photos")
+    op.drop_table("report_snapshot_photos")
     op.drop_index(
         "uq_offers_open_conversation_id",
         table_name="offers",
@@ -608,6 +714,7 @@ def downgrade() -> None:
     op.drop_table("deals")
     op.drop_index(op.f("ix_socket_connections_login_session_id"), table_name="socket_connections")
     op.drop_table("socket_connections")
+    op.drop_table("report_snapshots")
     op.drop_index(op.f("ix_notified_matches_other_listing_id"), table_name="notified_matches")
     op.drop_table("notified_matches")
     op.drop_index(op.f("ix_listing_photos_upload_id"), table_name="listing_photos")
@@ -617,11 +724,22 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_conversations_seller_id"), table_name="conversations")
     op.drop_index(op.f("ix_conversations_buyer_id"), table_name="conversations")
     op.drop_table("conversations")
+    op.drop_index(op.f("ix_audit_entries_created_at_id"), table_name="audit_entries")
+    op.drop_table("audit_entries")
     op.drop_index(op.f("ix_upload_grants_user_id"), table_name="upload_grants")
     op.drop_table("upload_grants")
     op.drop_index(op.f("ix_saved_searches_user_id"), table_name="saved_searches")
     op.drop_table("saved_searches")
     op.drop_table("reset_codes")
+    op.drop_index(
+        op.f("ix_reports_target_id_reporter_id"),
+        table_name="reports",
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.drop_index(op.f("ix_reports_target_id"), table_name="reports")
+    op.drop_index(op.f("ix_reports_reported_user_id"), table_name="reports")
+    op.drop_index(op.f("ix_reports_created_at_id"), table_name="reports")
+    op.drop_table("reports")
     op.drop_table("preferences")
     op.drop_index(
         op.f("ix_notifications_user_id_target_id"),

@@ -1,0 +1,32 @@
+import pytest
+
+from tests.support.chat_fixtures import *  # noqa: F403
+
+
+@pytest.fixture
+def moderator(create_member):
+    return create_member("Hala", is_moderator=True)
+
+
+@pytest.fixture
+def create_report():
+    """Reports a target, and returns the report's path for moderators."""
+
+    def create(reporter, target_type, target_id):
+        body = {"targetType": target_type, "targetId": target_id, "reason": "scam"}
+        response = reporter.post("/reports", json=body)
+        assert response.status_code == 201, response.json
+        return f"/moderation/reports/{response.json['id']}"
+
+    return create
+
+
+@pytest.fixture
+def listing_report(buyer, listing, create_report):
+    return create_report(buyer, "listing", listing["id"])
+
+
+@pytest.fixture
+def photo_report(seller, buyer_chat, private_photo_url, create_report):
+    ack = buyer_chat.send_message(kind="photo", photoUrl=private_photo_url)
+    return create_report(seller, "message", ack["id"])
