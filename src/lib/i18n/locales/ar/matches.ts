@@ -1,1 +1,25 @@
-export const matches = {};
+export const matches = {
+  title: 'فرص المبادلة',
+  mutualIntro: 'جيران يريدون غرضًا من أغراضك، وعندهم ما تبحث عنه.',
+  oneWayTitle: 'عندهم ما تبحث عنه',
+  oneWayIntro: 'طلبوا شيئًا آخر، لكن عرضك قد يعجبهم.',
+  youGive: 'تعطي',
+  youGet: 'تأخذ',
+  theirWants: 'المطلوب: {{wants}}',
+  yourWants: 'أنت طلبت: {{wants}}',
+  offer: 'اعرض هذه المبادلة',
+  banner: {
+    title_zero: 'لا فرص مبادلة قريبة',
+    title_one: 'فرصة مبادلة قريبة منك',
+    title_two: 'فرصتا مبادلة قريبتان منك',
+    title_few: '{{count}} فرص مبادلة قريبة منك',
+    title_many: '{{count}} فرصة مبادلة قريبة منك',
+    title_other: '{{count}} فرصة مبادلة قريبة منك',
+    mutual: 'جيرانك يريدون ما عندك.',
+    oneWay: 'عند جيرانك ما تبحث عنه.',
+  },
+  empty: {
+    title: 'لا فرص مبادلة بعد',
+    message: 'اعرض غرضًا للمبادلة واكتب ما تريده مقابله، وسنخبرك حين نجد جارًا يناسبك.',
+  },
+};
