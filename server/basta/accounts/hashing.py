@@ -4,7 +4,7 @@ import hashlib
 import hmac
 import unicodedata
 
-from passlib.context import CryptContext
+from passlib.context import CryptContext  # type: ignore[import-untyped]
 from sqlalchemy.orm import Session
 
 from basta.core.database import release_connection
@@ -24,13 +24,14 @@ password_context = CryptContext(
 def hash_password(session: Session, password: str) -> str:
     """Call it before the transaction's first write: it releases the connection."""
     release_connection(session)
-    return run_in_thread(password_context.hash, normalize_password(password))
+    password_hash: str = run_in_thread(password_context.hash, normalize_password(password))
+    return password_hash
 
 
 def verify_password(session: Session, password: str, password_hash: str | None) -> bool:
     """Take the same time whether or not there is a hash. It releases the connection."""
     release_connection(session)
-    return run_in_thread(password_context.verify, normalize_password(password), password_hash)
+    return bool(run_in_thread(password_context.verify, normalize_password(password), password_hash))
 
 
 def normalize_password(password: str) -> str:

@@ -1,0 +1,1 @@
+"""Deletes an account across every feature, from the app or from a web page."""
