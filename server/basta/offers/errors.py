@@ -25,8 +25,3 @@ class OfferListingChangedError(ApiError):
 
     def __init__(self, message: str) -> None:
         super().__init__(409, "offer_listing_changed", message)
-
-
-class MemberUnavailableError(ApiError):
-    def __init__(self) -> None:
-        super().__init__(409, "member_unavailable", "The member is deleted or suspended")

@@ -5,10 +5,10 @@ from sqlalchemy.orm import Session
 
 from basta.accounts.blocks import MemberBlockedError, is_blocked_between
 from basta.accounts.models import User
+from basta.chat.messages import MemberUnavailableError
 from basta.chat.models import Conversation
 from basta.listings.models import Listing
 from basta.offers.errors import (
-    MemberUnavailableError,
     OfferListingChangedError,
     OfferListingUnavailableError,
     OpenOfferError,

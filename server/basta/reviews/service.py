@@ -6,9 +6,9 @@ from sqlalchemy import update
 from sqlalchemy.orm import Session
 
 from basta.accounts.models import User
+from basta.chat.messages import MemberUnavailableError
 from basta.core.errors import ApiError
 from basta.notifications.service import notify_member
-from basta.offers.errors import MemberUnavailableError
 from basta.reviews.deals import emit_deal_update, lock_member_deal
 from basta.reviews.models import Deal, Review
 from basta.reviews.schemas import NewReview

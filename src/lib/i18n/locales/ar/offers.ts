@@ -1,1 +1,93 @@
-export const offers = {};
+export const offers = {
+  makeOffer: 'قدّم عرضًا',
+  youGive: 'تعطي',
+  youGet: 'تأخذ',
+  sheet: {
+    counterTitle: 'قدّم عرضًا بديلًا',
+    kind: 'نوع العرض',
+    kinds: { price: 'اعرض سعرًا', swap: 'اعرض مقايضة' },
+    askingPrice: 'السعر المطلوب: {{price}}',
+    wants: 'المطلوب: {{wants}}',
+    price: 'السعر الذي تعرضه',
+    suggestions: 'أسعار مقترحة',
+    items: {
+      buyer: 'ما تعطيه: {{selectedCount}} من {{maxCount}} كحدّ أقصى',
+      seller: 'ما تأخذه: {{selectedCount}} من {{maxCount}} كحدّ أقصى',
+    },
+    itemsRequired: 'اختر غرضًا واحدًا على الأقل.',
+    cash: {
+      label: 'فرق السعر',
+      none: 'بلا فرق',
+      viewerPays: 'أدفع الفرق',
+      otherPays: 'آخذ الفرق',
+      paid: 'المبلغ الذي تدفعه',
+      received: 'المبلغ الذي تأخذه',
+    },
+    empty: {
+      buyer: {
+        title: 'ليس لديك ما تقايض به بعد',
+        message: 'انشر غرضًا لم تعد تستخدمه، ثم اعرضه هنا.',
+      },
+      seller: {
+        title: 'لا أغراض للمقايضة',
+        message: 'ليس لدى هذا العضو إعلانات معروضة. اطلب منه نشر ما عنده.',
+      },
+    },
+    send: 'أرسل العرض',
+    sendCounter: 'أرسل العرض البديل',
+    viewOpenOffer: 'افتح العرض القائم',
+  },
+  card: {
+    titles: { price: 'عرض سعر', swap: 'عرض مقايضة', counter: 'عرض بديل' },
+    swapSummary: '{{give}} مقابل {{get}}',
+    offline: 'سيظهر هذا العرض عند عودة الاتصال.',
+    statuses: {
+      pending: 'بانتظار الرد',
+      accepted: 'مقبول',
+      completed: 'تمّت الصفقة',
+      declined: 'مرفوض',
+      countered: 'قُدّم عرض بديل',
+      withdrawn: 'سُحب العرض',
+      invalidated: 'لم يعد ساريًا',
+      cancelled: 'أُلغيت الصفقة',
+    },
+    nextSteps: {
+      price: 'الغرض محجوز الآن. اتفقا على موعد ومكان عام للقاء.',
+      swap: 'الأغراض محجوزة الآن. اتفقا على موعد ومكان عام للقاء.',
+    },
+    endReasons: {
+      listing_edited: 'عُدّل أحد أغراض هذا العرض.',
+      listing_unavailable: 'أحد أغراض هذا العرض لم يعد متوفرًا.',
+      listing_released: 'أُلغي حجز أحد أغراض هذا العرض.',
+      member_unavailable: 'لا يمكن إتمام هذا العرض.',
+    },
+  },
+  actions: {
+    accept: 'قبول',
+    counter: 'عرض بديل',
+    decline: 'رفض',
+    withdraw: 'سحب العرض',
+    cancel: 'إلغاء الصفقة',
+  },
+  cancel: {
+    title: 'هل تريد إلغاء الصفقة؟',
+    messages: {
+      price: 'سيعود الغرض إلى التصفّح، وسنبلغ الطرف الآخر.',
+      swap: 'ستعود كل الأغراض إلى التصفّح، وسنبلغ الطرف الآخر.',
+    },
+    confirm: 'نعم، ألغِ الصفقة',
+  },
+  complete: {
+    action: 'إتمام الصفقة',
+    title: 'هل تمّ التسليم؟',
+    message: 'سننقل {{items}} إلى إعلاناتك المكتملة، ولا يمكن التراجع عن ذلك.',
+    confirm: 'نعم، تمّ التسليم',
+  },
+  errors: {
+    offer_already_open: 'في هذه المحادثة عرض قائم بالفعل.',
+    offer_not_pending: 'سبق الرد على هذا العرض، أو لم يعد ساريًا.',
+    offer_not_accepted: 'انتهت هذه الصفقة بالفعل.',
+    offer_listing_unavailable: 'أحد أغراض هذا العرض حُجز أو لم يعد متوفرًا.',
+    offer_listing_changed: 'تغيّر هذا الإعلان للتو. راجعه ثم أرسل عرضك من جديد.',
+  },
+};

@@ -1,1 +1,93 @@
-export const offers = {};
+export const offers = {
+  makeOffer: 'Make an offer',
+  youGive: 'You give',
+  youGet: 'You get',
+  sheet: {
+    counterTitle: 'Make a counter-offer',
+    kind: 'Type of offer',
+    kinds: { price: 'Offer a price', swap: 'Offer a swap' },
+    askingPrice: 'Asking price: {{price}}',
+    wants: 'Wants: {{wants}}',
+    price: 'Your price',
+    suggestions: 'Suggested prices',
+    items: {
+      buyer: 'You give · {{selectedCount}} of up to {{maxCount}}',
+      seller: 'You get · {{selectedCount}} of up to {{maxCount}}',
+    },
+    itemsRequired: 'Choose at least one item.',
+    cash: {
+      label: 'Cash on top',
+      none: 'None',
+      viewerPays: 'I add',
+      otherPays: 'They add',
+      paid: 'Amount you pay',
+      received: 'Amount you receive',
+    },
+    empty: {
+      buyer: {
+        title: 'Nothing to swap yet',
+        message: 'Post something you no longer use, then offer it here.',
+      },
+      seller: {
+        title: 'Nothing to swap for',
+        message: 'This member has no active listings. Ask them to post what they have.',
+      },
+    },
+    send: 'Send offer',
+    sendCounter: 'Send counter-offer',
+    viewOpenOffer: 'See the open offer',
+  },
+  card: {
+    titles: { price: 'Price offer', swap: 'Swap offer', counter: 'Counter-offer' },
+    swapSummary: '{{give}} for {{get}}',
+    offline: 'This offer will load when you are back online.',
+    statuses: {
+      pending: 'Waiting for a reply',
+      accepted: 'Accepted',
+      completed: 'Deal completed',
+      declined: 'Declined',
+      countered: 'Countered',
+      withdrawn: 'Withdrawn',
+      invalidated: 'No longer valid',
+      cancelled: 'Deal cancelled',
+    },
+    nextSteps: {
+      price: 'The item is reserved. Agree on a time and a public place to meet.',
+      swap: 'The items are reserved. Agree on a time and a public place to meet.',
+    },
+    endReasons: {
+      listing_edited: 'An item in this offer was edited.',
+      listing_unavailable: 'An item in this offer is no longer available.',
+      listing_released: 'An item in this offer is no longer reserved.',
+      member_unavailable: "This offer can't go ahead.",
+    },
+  },
+  actions: {
+    accept: 'Accept',
+    counter: 'Counter',
+    decline: 'Decline',
+    withdraw: 'Withdraw offer',
+    cancel: 'Cancel deal',
+  },
+  cancel: {
+    title: 'Cancel this deal?',
+    messages: {
+      price: 'The item goes back on Browse, and the other member is told.',
+      swap: 'All the items go back on Browse, and the other member is told.',
+    },
+    confirm: 'Yes, cancel the deal',
+  },
+  complete: {
+    action: 'Mark completed',
+    title: 'Have you made the handover?',
+    message: "This marks {{items}} as completed. You can't undo it.",
+    confirm: 'Yes, mark completed',
+  },
+  errors: {
+    offer_already_open: 'There is already an open offer in this chat.',
+    offer_not_pending: 'This offer has already been answered or is no longer valid.',
+    offer_not_accepted: 'This deal has already ended.',
+    offer_listing_unavailable: 'An item in this offer has been reserved or is no longer available.',
+    offer_listing_changed: 'This listing has just changed. Check it, then send your offer again.',
+  },
+};
