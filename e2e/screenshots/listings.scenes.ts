@@ -1,0 +1,66 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect, signInDemoMember, test } from './sceneTest';
+import { createListing } from '../support/api';
+
+test('detail for a buyer', { tag: '@main' }, async ({ openApp, t, capture }) => {
+  const page = await openApp('/', { member: await signInDemoMember('layla') });
+  await page.getByText('Blue reading chair').click();
+  await expect(page.getByText(t('listings:detail.wants'))).toBeVisible();
+  await capture(page, 'listing-detail');
+
+  await page.getByRole('button', { name: t('photo.label', { position: 1, total: 1 }) }).click();
+  await expect(page.getByRole('button', { name: t('close') })).toBeVisible();
+  await capture(page, 'listing-photo-viewer');
+});
+
+test('own listings and owner actions', { tag: '@main' }, async ({ openApp, t, capture }) => {
+  const page = await openApp('/mine', { member: await signInDemoMember('layla') });
+  await expect(page.getByText('Nikkormat film camera')).toBeVisible();
+  await capture(page, 'mine-active');
+
+  await page.getByText('Nikkormat film camera').click();
+  await expect(page.getByText(t('listings:detail.wants'))).toBeVisible();
+  await capture(page, 'listing-owner');
+
+  await page.getByRole('button', { name: t('listings:actions.completed') }).click();
+  await expect(page.getByText(t('listings:statusSheet.someoneElse'))).toBeVisible();
+  await capture(page, 'listing-owner-complete');
+});
+
+test('deleting from the row menu', async ({ openApp, t, capture }) => {
+  const page = await openApp('/mine', { member: await signInDemoMember('layla') });
+  const title = 'Nikkormat film camera';
+  await page.getByRole('button', { name: t('listings:mine.more', { title }) }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await capture(page, 'mine-menu');
+
+  await page.getByRole('button', { name: t('delete') }).click();
+  await expect(page.getByText(t('listings:deleteSheet.title'))).toBeVisible();
+  await capture(page, 'mine-menu-delete');
+});
+
+test('no own listings', async ({ createMember, openApp, t, capture }) => {
+  const page = await openApp('/mine', { member: await createMember() });
+  await expect(page.getByText(t('listings:mine.empty.active.title'))).toBeVisible();
+  await capture(page, 'mine-empty');
+});
+
+test('longest text', async ({ createMember, openApp, t, capture }) => {
+  const seller = await createMember({ displayName: 'Abdulrahman Al-Hussein bin Abdulaziz' });
+  const listing = await createListing(seller, {
+    title: 'عندي iPhone 13 Pro Max للبيع مع الشاحن الأصلي والعلبة وغطاءين وسماعات بحالة ممتازة'.slice(0, 80),
+    type: 'both',
+    priceMinor: 2_500_000_050,
+    wants: 'A laptop, a tablet, or a mirrorless camera with a lens. '.repeat(3),
+  });
+  const page = await openApp(`/listings/${listing.id}`, { member: await createMember() });
+  await expect(page.getByText(t('listings:detail.wants'))).toBeVisible();
+  await capture(page, 'listing-longest-text');
+});
+
+test('no longer available', async ({ createMember, openApp, t, capture }) => {
+  const page = await openApp(`/listings/${randomUUID()}`, { member: await createMember() });
+  await expect(page.getByText(t('listings:unavailable.title'))).toBeVisible();
+  await capture(page, 'listing-unavailable');
+});
