@@ -37,7 +37,11 @@ def update_listing(
         raise InvalidFieldsError({"counterpartyId": "invalid"}, message)
 
     if changes.status:
-        _change_status(session, listing, changes.status, changes.counterparty_id)
+        keeps_counterparty = (
+            changes.status != "active" and "counterparty_id" not in changes.model_fields_set
+        )
+        counterparty_id = listing.counterparty_id if keeps_counterparty else changes.counterparty_id
+        _change_status(session, listing, changes.status, counterparty_id)
     if has_edits:
         _edit_content(session, listing, changes)
     queue_match_notifications(session, listing)

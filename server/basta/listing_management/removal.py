@@ -36,7 +36,7 @@ def remove_listing(session: Session, listing_id: UUID) -> None:
 def archive_listing(session: Session, listing: Listing) -> None:
     """Archive a locked listing, and end the offers that it is in."""
     previous_status = listing.status
-    set_listing_status(session, listing, "archived")
+    set_listing_status(session, listing, "archived", listing.counterparty_id)
     handle_listing_change(session, listing, "deleted")
     announce_listing_change(session, listing, previous_status)
 

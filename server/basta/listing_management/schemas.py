@@ -41,7 +41,7 @@ class NewListing(Schema):
 
 
 class ListingChanges(Schema):
-    """An absent field keeps its value, as does a null one except `priceMinor` and `wants`."""
+    """An absent field keeps its value. Null clears only `priceMinor`, `wants`, `counterpartyId`."""
 
     title: Title | None = None
     description: Description | None = None

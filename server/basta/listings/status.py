@@ -43,15 +43,10 @@ def lock_listings(session: Session, listing_ids: Iterable[UUID]) -> list[Listing
 def set_listing_status(
     session: Session, listing: Listing, status: ListingStatus, counterparty_id: UUID | None = None
 ) -> None:
-    """Move a locked listing to `status`.
-
-    Without a `counterparty_id`, completing and archiving keep the current counterparty.
-    """
+    """Move a locked listing to `status`, and replace its counterparty."""
     if status not in NEXT_STATUSES[listing.status]:
         raise InvalidTransitionError(listing.status, status)
     listing.status = status
-    listing.counterparty_id = (
-        None if status == "active" else counterparty_id or listing.counterparty_id
-    )
+    listing.counterparty_id = counterparty_id
     listing.updated_at = get_current_time()
     session.flush()

@@ -54,6 +54,15 @@ def test_counterparty_after_a_reservation(
     assert counterparty_id == (buyer.id if keeps_counterparty else None)
 
 
+def test_completing_with_a_null_counterparty_clears_it(seller, buyer, listing, start_chat):
+    start_chat(buyer, listing)
+    patch_listing(seller, listing, status="reserved", counterpartyId=buyer.id)
+
+    response = patch_listing(seller, listing, status="completed", counterpartyId=None)
+
+    assert response.json["counterpartyId"] is None
+
+
 def test_contact_is_told_of_a_reservation(seller, buyer, listing, start_chat):
     start_chat(buyer, listing)
     socket = buyer.connect_socket()
