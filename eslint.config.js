@@ -43,6 +43,16 @@ module.exports = defineConfig([
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   {
+    // These run in Node, where `process.env` is an ordinary object.
+    files: ['app.config.ts', 'e2e/**'],
+    rules: { 'expo/no-env-var-destructuring': 'off' },
+  },
+  {
+    // Playwright requires a destructured first parameter, also in a fixture with no dependencies.
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
+  {
     files: ['**/*.{ts,tsx}'],
     rules: {
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],

@@ -2,9 +2,14 @@ import '@expo/metro-runtime';
 
 import { Platform } from 'react-native';
 
-// Each module is required lazily, because its imports fail to load on the other platform.
+import type * as BrowserEntry from './browser/registerBrowserApp';
+import type * as PhoneEntry from './registerPhoneApp';
+
+/* eslint-disable @typescript-eslint/no-require-imports -- Each fails to load on the other platform. */
 if (Platform.OS === 'web') {
-  void require('./browser/registerBrowserApp').registerBrowserApp();
+  const { registerBrowserApp }: typeof BrowserEntry = require('./browser/registerBrowserApp');
+  void registerBrowserApp();
 } else {
-  require('./registerPhoneApp').registerPhoneApp();
+  const { registerPhoneApp }: typeof PhoneEntry = require('./registerPhoneApp');
+  registerPhoneApp();
 }

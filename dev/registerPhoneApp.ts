@@ -1,8 +1,7 @@
-import { registerRootComponent } from 'expo';
-import Constants from 'expo-constants';
-
 import { deviceServices } from '@/adapters/deviceServices';
 import { createApp } from '@/App';
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
 
 import { consoleCrashReporter } from './fakes/consoleCrashReporter';
 import { getDevelopmentApiUrl } from './getDevelopmentApiUrl';

@@ -1,12 +1,11 @@
 import './patchReactNativeWeb';
 import './preview.css';
 
-import { registerRootComponent } from 'expo';
-import { View } from 'react-native';
-
 import { expoDeviceLocation } from '@/adapters/expoDeviceLocation';
 import { expoPhotoPicker } from '@/adapters/expoPhotoPicker';
 import { createApp } from '@/App';
+import { registerRootComponent } from 'expo';
+import { View } from 'react-native';
 
 import { API_URL_STORAGE_KEY } from './storageKeys';
 import { browserLayoutDirection } from '../fakes/browserLayoutDirection';

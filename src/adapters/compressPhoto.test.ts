@@ -7,7 +7,10 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
 }));
 
-function mockDecodedImage(width: number, height: number): Record<'saveAsync' | 'release' | 'resize', jest.Mock> {
+function mockDecodedImage(
+  width: number,
+  height: number,
+): Record<'saveAsync' | 'release' | 'resize', jest.Mock> {
   const saveAsync = jest.fn();
   const release = jest.fn();
   const resize = jest.fn();

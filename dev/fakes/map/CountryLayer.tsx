@@ -1,10 +1,9 @@
+import { mapColors } from '@/adapters/map/mapStyle';
+import { useTheme } from '@/lib/theme';
 import { geoPath, type GeoProjection } from 'd3-geo';
 import type { ReactElement } from 'react';
 import { feature } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
-
-import { mapColors } from '@/adapters/map/mapStyle';
-import { useTheme } from '@/lib/theme';
 
 const world: Topology<{
   countries: GeometryCollection;

@@ -1,10 +1,9 @@
-import { type PointerEvent, type ReactElement, useRef, useState } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
-
 import { CIRCLE_FILL_ALPHA, MAP_PIN } from '@/adapters/map/mapStyle';
 import { useTheme } from '@/lib/theme';
 import type { Coordinates } from '@/services/coordinates';
 import type { MapViewport, MapViewProps } from '@/services/mapView';
+import { type PointerEvent, type ReactElement, useRef, useState } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
 
 import {
   createProjection,

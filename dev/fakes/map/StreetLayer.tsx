@@ -1,8 +1,7 @@
-import type { GeoProjection } from 'd3-geo';
-import { type ReactElement, useId } from 'react';
-
 import { mapColors } from '@/adapters/map/mapStyle';
 import { useTheme } from '@/lib/theme';
+import type { GeoProjection } from 'd3-geo';
+import { type ReactElement, useId } from 'react';
 
 import { projectPoint } from './camera';
 

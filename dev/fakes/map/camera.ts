@@ -1,7 +1,6 @@
-import { geoMercator, type GeoProjection } from 'd3-geo';
-
 import type { Coordinates } from '@/services/coordinates';
 import type { MapViewport } from '@/services/mapView';
+import { geoMercator, type GeoProjection } from 'd3-geo';
 
 export type Point = [x: number, y: number];
 

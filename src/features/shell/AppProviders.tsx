@@ -5,7 +5,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { ToastHost } from '@/components/ToastHost';
-
 import { type ThemePreference, ThemeProvider } from '@/lib/theme';
 
 interface AppProvidersProps {
