@@ -46,7 +46,9 @@ class SocketMock {
     this.listeners.emit('connect_error', new Error('unauthorized'));
   }
 
-  closeConnection(reason: 'transport close' | 'io server disconnect' | 'io client disconnect'): void {
+  closeConnection(
+    reason: 'transport close' | 'io server disconnect' | 'io client disconnect',
+  ): void {
     if (reason !== 'transport close') this.active = false;
     if (!this.connected) return;
     this.connected = false;

@@ -4,7 +4,11 @@ import { onlineManager } from '@tanstack/react-query';
 import { queryClient } from '@/api/queryClient';
 import { findListedConversation, getCachedMessages } from '@/features/chat/chatCache';
 import { getLastContiguousSequenceNumber } from '@/features/chat/messageHistory';
-import { enqueueMessage, getOutboxMessages, retryMessage } from '@/features/chat/outbox/outboxStore';
+import {
+  enqueueMessage,
+  getOutboxMessages,
+  retryMessage,
+} from '@/features/chat/outbox/outboxStore';
 import { chatKeys } from '@/features/chat/queryKeys';
 import { markConversationRead } from '@/features/chat/readMarks';
 import { ChatClient } from '@/testing/chatClient';

@@ -105,14 +105,17 @@ describe('live updates', () => {
     ['reserved', true, 'This item is reserved for you.'],
     ['completed', false, 'This listing is completed.'],
     ['archived', false, 'This listing was removed.'],
-  ] as const)('status %s, reserved for the viewer %p: "%s"', async (status, isReservedForViewer, text) => {
-    await renderConversation();
-    const listing = { ...server.conversation.listing, status, isReservedForViewer };
+  ] as const)(
+    'status %s, reserved for the viewer %p: "%s"',
+    async (status, isReservedForViewer, text) => {
+      await renderConversation();
+      const listing = { ...server.conversation.listing, status, isReservedForViewer };
 
-    server.emit('listing:update', { conversationId: CONVERSATION_ID, listing });
+      server.emit('listing:update', { conversationId: CONVERSATION_ID, listing });
 
-    expect(await screen.findByText(text)).toBeOnTheScreen();
-  });
+      expect(await screen.findByText(text)).toBeOnTheScreen();
+    },
+  );
 
   it("derives each message's ticks from the other member's receipts", async () => {
     [1, 2, 3].forEach(() => server.addMessage({ senderId: VIEWER_ID }));

@@ -16,7 +16,9 @@ let server: FakeChatServer;
 
 function addFailedMessage(): void {
   enqueueMessage(CONVERSATION_ID, { kind: 'text', text: 'Hello' });
-  getOutboxMessages().forEach(({ clientId }) => updateOutboxMessage(clientId, { status: 'failed' }));
+  getOutboxMessages().forEach(({ clientId }) =>
+    updateOutboxMessage(clientId, { status: 'failed' }),
+  );
 }
 
 async function chooseMenuAction(messageText: string, actionLabel: string): Promise<void> {
