@@ -49,7 +49,11 @@ test('no own listings', async ({ createMember, openApp, t, capture }) => {
 test('longest text', async ({ createMember, openApp, t, capture }) => {
   const seller = await createMember({ displayName: 'Abdulrahman Al-Hussein bin Abdulaziz' });
   const listing = await createListing(seller, {
-    title: 'عندي iPhone 13 Pro Max للبيع مع الشاحن الأصلي والعلبة وغطاءين وسماعات بحالة ممتازة'.slice(0, 80),
+    title:
+      'عندي iPhone 13 Pro Max للبيع مع الشاحن الأصلي والعلبة وغطاءين وسماعات بحالة ممتازة'.slice(
+        0,
+        80,
+      ),
     type: 'both',
     priceMinor: 2_500_000_050,
     wants: 'A laptop, a tablet, or a mirrorless camera with a lens. '.repeat(3),

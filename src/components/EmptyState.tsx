@@ -5,7 +5,8 @@ import { Button, type ButtonAction } from './Button';
 import { OrbitIllustration, type OrbitIllustrationProps } from './OrbitIllustration';
 import { Text } from './Text';
 
-interface EmptyStateProps extends OrbitIllustrationProps, Pick<ScrollViewProps, 'refreshControl'> {
+interface EmptyStateProps
+  extends OrbitIllustrationProps, Pick<ScrollViewProps, 'refreshControl' | 'children'> {
   title: string;
   message: string;
   action?: ButtonAction;
@@ -19,6 +20,7 @@ export function EmptyState({
   action,
   secondaryAction,
   refreshControl,
+  children,
   ...illustrationProps
 }: EmptyStateProps): ReactElement {
   return (
@@ -39,6 +41,7 @@ export function EmptyState({
       <View className="w-full max-w-xs gap-2.5 pt-5">
         {action && <Button {...action} />}
         {secondaryAction && <Button variant="secondary" {...secondaryAction} />}
+        {children}
       </View>
     </ScrollView>
   );

@@ -1,22 +1,25 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { playHaptic } from '@/lib/haptics';
 
 import type { ChoiceProps } from './option';
 import { Text } from './Text';
 
-/**
- * Segments wrap onto a second row when large text does not fit. `label` names the control for
- * screen readers; wrap it in a `Field` to show one.
- */
+/** Below this width, in unscaled points, segments take their labels' widths and may wrap. */
+const MIN_WIDTH_FOR_EQUAL_SEGMENTS = 375;
+
+/** `label` names the control for screen readers; wrap the control in a `Field` to show one. */
 export function SegmentedControl<Value extends string>({
   label,
   options,
   value,
   onChange,
 }: ChoiceProps<Value>): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const hasEqualSegments = width / fontScale >= MIN_WIDTH_FOR_EQUAL_SEGMENTS;
+
   return (
     <View
       role="radiogroup"
@@ -34,11 +37,11 @@ export function SegmentedControl<Value extends string>({
               playHaptic('selection');
               onChange(option.value);
             }}
-            className="grow py-1 active:opacity-70"
+            className={clsx('py-1 active:opacity-70', hasEqualSegments ? 'flex-1' : 'grow')}
           >
             <View
               className={clsx(
-                'min-h-[38px] justify-center rounded-xl px-1',
+                'min-h-[38px] grow justify-center rounded-xl px-0.5',
                 isSelected ? 'bg-surface-raised' : 'bg-transparent',
               )}
             >

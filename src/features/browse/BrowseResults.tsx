@@ -10,6 +10,7 @@ import { ListingGridSkeleton } from '@/features/listings/ListingGridSkeleton';
 
 import { useBrowseStore } from './browseStore';
 import { EmptyResults } from './EmptyResults';
+import { SearchSummary } from './SearchSummary';
 import { useNearbyListings } from './useNearbyListings';
 
 export function BrowseResults(): ReactElement {
@@ -35,7 +36,14 @@ export function BrowseResults(): ReactElement {
         />
       }
     >
-      {(listings) => <ListingGrid ref={gridRef} listings={listings} query={query} />}
+      {(listings) => (
+        <ListingGrid
+          ref={gridRef}
+          listings={listings}
+          query={query}
+          ListHeaderComponent={<SearchSummary filters={filters} />}
+        />
+      )}
     </QueryState>
   );
 }

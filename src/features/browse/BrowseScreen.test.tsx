@@ -57,12 +57,14 @@ describe('the grid', () => {
   });
 
   test('loads the next page by its cursor', async () => {
-    apiMock.onGet('/listings').reply(({ params }) => [
-      200,
-      params.cursor === 'page-2'
-        ? { items: [bike], nextCursor: null }
-        : { items: [chair], nextCursor: 'page-2' },
-    ]);
+    apiMock
+      .onGet('/listings')
+      .reply(({ params }) => [
+        200,
+        params.cursor === 'page-2'
+          ? { items: [bike], nextCursor: null }
+          : { items: [chair], nextCursor: 'page-2' },
+      ]);
 
     renderWithProviders(<BrowseScreen />);
 

@@ -7,6 +7,7 @@ import type { ScrollViewProps } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
 import { GOODS_ICONS } from '@/features/listings/categories';
+import { SaveSearchButton } from '@/features/saved/SaveSearchButton';
 import { useAccount } from '@/features/session/useAccount';
 import { formatDistance } from '@/lib/format';
 
@@ -37,7 +38,9 @@ export function EmptyResults({ filters, refreshControl }: EmptyResultsProps): Re
         action={{ label: t('noResults.clear'), onPress: clearSearch }}
         secondaryAction={widenRadius}
         refreshControl={refreshControl}
-      />
+      >
+        <SaveSearchButton search={filters} />
+      </EmptyState>
     );
   }
   return (

@@ -6,6 +6,8 @@ import type { ListingSummary } from '@/api/listings';
 import { Card } from '@/components/Card';
 import { Photo } from '@/components/Photo';
 import { Text } from '@/components/Text';
+import { FavoriteButton } from '@/features/saved/FavoriteButton';
+import { useAccount } from '@/features/session/useAccount';
 import { formatRelativeTime } from '@/lib/dates';
 import { formatDistance, joinDetails } from '@/lib/format';
 
@@ -21,6 +23,7 @@ interface ListingCardProps {
 export const ListingCard = memo(function ListingCard({ listing }: ListingCardProps): ReactElement {
   const { t } = useTranslation('listings');
   const openListing = useOpenListing();
+  const isOwner = listing.ownerId === useAccount().id;
   const { title, photo, distanceKm, status, type } = listing;
   const price = formatListingPrice(listing);
   const details = joinDetails([
@@ -53,6 +56,12 @@ export const ListingCard = memo(function ListingCard({ listing }: ListingCardPro
           </Text>
         </View>
       </Card>
+      {/* Outside the card, because screen readers cannot reach a button inside a button. */}
+      {!isOwner && (
+        <View className="absolute end-2 top-2">
+          <FavoriteButton listingId={listing.id} size="small" />
+        </View>
+      )}
     </View>
   );
 });

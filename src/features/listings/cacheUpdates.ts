@@ -1,6 +1,7 @@
 import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
 
 import type { Listing, ListingStatus, ListingSummary } from '@/api/listings';
+import { matchKeys } from '@/features/matches/queryKeys';
 
 import { listingKeys } from './queryKeys';
 
@@ -20,6 +21,12 @@ function removeFromLists(queryClient: QueryClient, queryKey: QueryKey, listingId
 export function removeListedListing(queryClient: QueryClient, listingId: string): void {
   removeFromLists(queryClient, listingKeys.nearbyLists, listingId);
   removeFromLists(queryClient, listingKeys.ownLists, listingId);
+}
+
+/** Refetches Mine, and the swap matches that are derived from it. */
+export function invalidateOwnListings(queryClient: QueryClient): void {
+  void queryClient.invalidateQueries({ queryKey: listingKeys.ownLists });
+  void queryClient.invalidateQueries({ queryKey: matchKeys.all });
 }
 
 /** Shows a new status before the lists have been refetched. */
@@ -42,7 +49,7 @@ export function applyListingUpdate(
 ): void {
   applyListingStatus(queryClient, id, status);
   void queryClient.invalidateQueries({ queryKey: listingKeys.detail(id) });
-  void queryClient.invalidateQueries({ queryKey: listingKeys.ownLists });
+  invalidateOwnListings(queryClient);
   if (status === 'active')
     void queryClient.invalidateQueries({ queryKey: listingKeys.nearbyLists });
 }
@@ -51,5 +58,5 @@ export function applyListingUpdate(
 export function applySavedListing(queryClient: QueryClient, listing: Listing): void {
   queryClient.setQueryData(listingKeys.detail(listing.id), listing);
   void queryClient.invalidateQueries({ queryKey: listingKeys.nearbyLists });
-  void queryClient.invalidateQueries({ queryKey: listingKeys.ownLists });
+  invalidateOwnListings(queryClient);
 }

@@ -7,6 +7,7 @@ import type { ListingSummary } from '@/api/listings';
 import { Button } from '@/components/Button';
 import { ScreenFooter } from '@/components/ScreenFooter';
 import { useOpenConversation } from '@/features/chat/useOpenConversation';
+import { MakeOfferButton } from '@/features/offers/MakeOfferButton';
 
 interface BuyerFooterProps {
   listing: ListingSummary;
@@ -20,6 +21,7 @@ export function BuyerFooter({ listing }: BuyerFooterProps): ReactElement {
   return (
     <ScreenFooter>
       <View className="flex-row flex-wrap gap-2.5">
+        {isActive && <MakeOfferButton listingId={listing.id} className="grow" />}
         <Button
           label={t(isActive ? 'detail.chat' : 'detail.openChat')}
           icon={MessageCircle}

@@ -7,6 +7,7 @@ import type { Listing } from '@/api/listings';
 import { Banner } from '@/components/Banner';
 import { Text } from '@/components/Text';
 import { MapPreview } from '@/features/location/MapPreview';
+import { SwapMatchesBanner } from '@/features/matches/SwapMatchesBanner';
 import { getLanguage } from '@/lib/i18n';
 
 import { SellerCard } from './SellerCard';
@@ -14,12 +15,14 @@ import { StatusBanner } from './StatusBanner';
 
 interface ListingBodyProps {
   listing: Listing;
+  isOwner: boolean;
 }
 
 /** The part of the detail screen that list data cannot show. */
-export function ListingBody({ listing }: ListingBodyProps): ReactElement {
+export function ListingBody({ listing, isOwner }: ListingBodyProps): ReactElement {
   const { t } = useTranslation('listings');
   const place = (getLanguage() === 'ar' && listing.placeNameAr) || listing.placeName;
+  const canHaveMatches = isOwner && listing.status === 'active' && listing.type !== 'sale';
 
   return (
     <View className="gap-3.5">
@@ -33,6 +36,7 @@ export function ListingBody({ listing }: ListingBodyProps): ReactElement {
         />
       ) : null}
       {listing.description ? <Text selectable>{listing.description}</Text> : null}
+      {canHaveMatches && <SwapMatchesBanner listingId={listing.id} />}
       <SellerCard seller={listing.owner} />
       <View className="gap-1.5">
         <MapPreview

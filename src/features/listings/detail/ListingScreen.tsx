@@ -11,6 +11,7 @@ import { removeListedListing } from '../cacheUpdates';
 import { useListing } from '../queries';
 import { useOpenedListing } from '../useOpenListing';
 import { BuyerFooter } from './BuyerFooter';
+import { BuyerToolbar } from './BuyerToolbar';
 import { DetailLayout } from './DetailLayout';
 import { ListingBody } from './ListingBody';
 import { ListingBodySkeleton } from './ListingBodySkeleton';
@@ -42,12 +43,12 @@ export function ListingScreen(): ReactElement {
   return (
     <DetailLayout
       photos={listing?.photos ?? (summary?.photo ? [summary.photo] : [])}
-      toolbar={null}
+      toolbar={summary && !isOwner && <BuyerToolbar listing={summary} />}
       footer={renderFooter()}
     >
       {summary && <ListingHeadline listing={summary} isOwner={isOwner} />}
       <QueryState query={query} skeleton={<ListingBodySkeleton hasHeadline={!summary} />}>
-        {(data) => <ListingBody listing={data} />}
+        {(data) => <ListingBody listing={data} isOwner={isOwner} />}
       </QueryState>
     </DetailLayout>
   );

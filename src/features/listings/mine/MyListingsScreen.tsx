@@ -10,14 +10,15 @@ import { PagedList } from '@/components/PagedList';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
+import { SwapMatchesBanner } from '@/features/matches/SwapMatchesBanner';
 
-import { OwnerActionSheets } from '../owner-actions/OwnerActionSheets';
-import { useOwnerActions } from '../owner-actions/useOwnerActions';
+import { invalidateOwnListings } from '../cacheUpdates';
 import { useMyListings } from '../queries';
-import { listingKeys } from '../queryKeys';
 import { EmptyOwnListings } from './EmptyOwnListings';
 import { OwnListingRow } from './OwnListingRow';
 import { OwnListingsSkeleton } from './OwnListingsSkeleton';
+import { OwnerActionSheets } from '../owner-actions/OwnerActionSheets';
+import { useOwnerActions } from '../owner-actions/useOwnerActions';
 
 const STATUSES: ListingStatus[] = ['active', 'reserved', 'completed', 'archived'];
 
@@ -28,15 +29,8 @@ export function MyListingsScreen(): ReactElement {
   const query = useMyListings(status);
   const actions = useOwnerActions();
 
-  // The tab stays mounted while new conversations change its chat counts.
-  useFocusEffect(
-    useCallback(() => {
-      void queryClient.invalidateQueries(
-        { queryKey: listingKeys.ownLists },
-        { cancelRefetch: false },
-      );
-    }, [queryClient]),
-  );
+  // The tab stays mounted while its chat counts and swap matches change.
+  useFocusEffect(useCallback(() => invalidateOwnListings(queryClient), [queryClient]));
 
   return (
     <Screen header={<LargeTitleHeader title={t('mine.title')} />}>
@@ -59,6 +53,9 @@ export function MyListingsScreen(): ReactElement {
           <PagedList
             query={query}
             data={listings}
+            ListHeaderComponent={
+              status === 'active' ? <SwapMatchesBanner className="mb-3" /> : null
+            }
             keyExtractor={(listing) => listing.id}
             renderItem={({ item }) => (
               <OwnListingRow listing={item} onAction={actions.startAction} />

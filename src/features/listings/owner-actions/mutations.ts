@@ -10,7 +10,12 @@ import { getErrorMessage } from '@/api/errors';
 import { deleteListing, updateListing, type Listing, type ListingStatus } from '@/api/listings';
 import { showToast } from '@/components/toastStore';
 
-import { applyListingStatus, applySavedListing, removeListedListing } from '../cacheUpdates';
+import {
+  applyListingStatus,
+  applySavedListing,
+  invalidateOwnListings,
+  removeListedListing,
+} from '../cacheUpdates';
 import { listingKeys } from '../queryKeys';
 
 /** The statuses that an owner can choose; `archived` results from deletion. */
@@ -65,7 +70,7 @@ export function useDeleteListing(): UseMutationResult<void, Error, string> {
     onSuccess: (_data, listingId) => {
       applyListingStatus(queryClient, listingId, 'archived');
       removeListedListing(queryClient, listingId);
-      void queryClient.invalidateQueries({ queryKey: listingKeys.ownLists });
+      invalidateOwnListings(queryClient);
       showToast(t('deleteSheet.done'));
     },
   });

@@ -5,6 +5,7 @@ export const browse = {
   recentSearches: 'بحثت مؤخرًا عن',
   clearRecent: 'مسح',
   allCategories: 'الكل',
+  newestFirst: 'الأحدث أولًا',
   filters: {
     title: 'تصفية النتائج',
     reset: 'إعادة الضبط',

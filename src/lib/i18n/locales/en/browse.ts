@@ -5,6 +5,7 @@ export const browse = {
   recentSearches: 'Recent searches',
   clearRecent: 'Clear',
   allCategories: 'All',
+  newestFirst: 'Newest first',
   filters: {
     title: 'Filters',
     reset: 'Reset',
