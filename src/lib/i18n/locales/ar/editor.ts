@@ -55,6 +55,7 @@ export const editor = {
   },
   validation: {
     photos: 'أضف صورة واحدة على الأقل.',
+    tooManyPhotos: 'يتّسع الإعلان لست صور فقط. أزل الزائد منها.',
     title: 'اكتب عنوانًا من ثلاثة أحرف على الأقل.',
     tooLong: 'النص طويل: عدد أحرفه {{length}} والحد الأقصى {{maxLength}}.',
     category: 'اختر الفئة.',

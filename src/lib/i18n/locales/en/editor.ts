@@ -55,6 +55,7 @@ export const editor = {
   },
   validation: {
     photos: 'Add at least one photo.',
+    tooManyPhotos: 'A listing holds up to 6 photos. Remove the extra ones.',
     title: 'Give it a title of 3 characters or more.',
     tooLong: 'Too long: {{length}} characters, and the limit is {{maxLength}}.',
     category: 'Choose a category.',
