@@ -32,7 +32,10 @@ test.describe('acceptance check 10: without the location permission', () => {
     expect(account).toMatchObject({ homeLabel: 'Irbid', homeLat: expect.closeTo(32.56, 1) });
   });
 
-  test('the point that the pin is dragged to becomes the home', async ({ createMember, openApp }) => {
+  test('the point that the pin is dragged to becomes the home', async ({
+    createMember,
+    openApp,
+  }) => {
     const member = await createMember({ home: null });
     const page = await openApp('/', { member });
     await expect(page.getByLabel('Your area')).toHaveValue('Amman');

@@ -10,9 +10,13 @@ test('set location', { tag: '@main' }, async ({ openApp, language, t, capture })
   await capture(page, 'location-search');
 });
 
-test('location permission denied', { tag: '@main' }, async ({ createMember, openApp, t, capture }) => {
-  const page = await openApp('/', { member: await createMember({ home: null }) });
-  await expect(page.getByText(t('location:map.positionDenied'))).toBeVisible();
-  await expect(page.getByLabel(t('location:areaName'))).not.toHaveValue('');
-  await capture(page, 'location-denied');
-});
+test(
+  'location permission denied',
+  { tag: '@main' },
+  async ({ createMember, openApp, t, capture }) => {
+    const page = await openApp('/', { member: await createMember({ home: null }) });
+    await expect(page.getByText(t('location:map.positionDenied'))).toBeVisible();
+    await expect(page.getByLabel(t('location:areaName'))).not.toHaveValue('');
+    await capture(page, 'location-denied');
+  },
+);

@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import type { NewListing } from '@/api/listings';
 import type { Services } from '@/services/services';
 import { apiMock } from '@/testing/apiMock';
+import { createDeferred } from '@/testing/createDeferred';
 import { createListingFormValues } from '@/testing/createListingFormValues';
 import { createPlace } from '@/testing/createPlace';
 import { createMockServices } from '@/testing/mockServices';
@@ -156,13 +157,13 @@ describe('publishing', () => {
 
 describe('photos', () => {
   test('a running upload finishes before the listing is sent', async () => {
-    let finishUpload: (response: [number, unknown]) => void;
-    apiMock.onPost('/media').reply(() => new Promise((resolve) => (finishUpload = resolve)));
+    const response = createDeferred<[number, unknown]>();
+    apiMock.onPost('/media').reply(() => response.promise);
     await openEditor({ photos: [PENDING_PHOTO] });
     await pressButton('Publish');
     await screen.findByRole('button', { name: 'Publish', busy: true });
 
-    await act(async () => finishUpload([201, { url: '/media/slow.jpg' }]));
+    await act(async () => response.resolve([201, { url: '/media/slow.jpg' }]));
 
     await waitFor(() => expect(getPublishRequests()[0]?.photoUrls).toEqual(['/media/slow.jpg']));
   });

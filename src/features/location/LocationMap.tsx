@@ -117,7 +117,7 @@ export function LocationMap({
         </View>
         {!isSearching && (
           <View
-            className="shrink rounded-t-sheet bg-surface shadow-lg"
+            className="shrink rounded-t-sheet border border-b-0 border-border bg-surface shadow-lg"
             onLayout={(event) => setPanelHeight(event.nativeEvent.layout.height)}
           >
             <ScrollView

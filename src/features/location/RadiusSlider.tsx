@@ -1,4 +1,3 @@
-import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,7 +5,8 @@ import { View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { Text } from '@/components/Text';
 import { formatDistance } from '@/lib/format';
-import { useTheme } from '@/lib/theme';
+
+import { Slider } from './Slider';
 
 const MIN_RADIUS_KM = 1;
 const MAX_RADIUS_KM = 50;
@@ -19,7 +19,6 @@ interface RadiusSliderProps {
 
 export function RadiusSlider({ radiusKm, onChange, onChangeEnd }: RadiusSliderProps): ReactElement {
   const { t } = useTranslation('location');
-  const { colors } = useTheme();
 
   return (
     <View>
@@ -30,19 +29,13 @@ export function RadiusSlider({ radiusKm, onChange, onChangeEnd }: RadiusSliderPr
         <Badge label={formatDistance(radiusKm)} tone="primary" />
       </View>
       <Slider
-        accessibilityLabel={t('radius')}
-        accessibilityValue={{ text: formatDistance(radiusKm) }}
-        minimumValue={MIN_RADIUS_KM}
-        maximumValue={MAX_RADIUS_KM}
-        step={1}
-        tapToSeek
+        label={t('radius')}
+        min={MIN_RADIUS_KM}
+        max={MAX_RADIUS_KM}
         value={radiusKm}
-        onValueChange={onChange}
-        onSlidingComplete={onChangeEnd}
-        minimumTrackTintColor={colors['primary-text']}
-        maximumTrackTintColor={colors.border}
-        thumbTintColor={colors['primary-text']}
-        style={{ height: 44 }}
+        valueText={formatDistance(radiusKm)}
+        onChange={onChange}
+        onChangeEnd={onChangeEnd}
       />
       <View className="flex-row justify-between" aria-hidden>
         {[MIN_RADIUS_KM, MAX_RADIUS_KM].map((limitKm) => (
