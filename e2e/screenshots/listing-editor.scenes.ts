@@ -1,4 +1,4 @@
-import { expect, signInDemoMember, test } from './sceneTest';
+import { expect, test } from './sceneTest';
 import { API_URL } from '../support/environment';
 import { pickPhotos } from '../support/images';
 
@@ -6,45 +6,51 @@ function getPhotoPath(fileName: string): string {
   return require.resolve(`@vendure/create/assets/images/${fileName}-unsplash.jpg`);
 }
 
-test('listing editor', { tag: '@main' }, async ({ openApp, language, t, capture }) => {
-  const page = await openApp('/listings/new', { member: await signInDemoMember('layla') });
-  const addPhoto = async (fileName: string): Promise<void> => {
-    await page.getByRole('button', { name: t('media:addPhotos') }).click();
-    await pickPhotos(page, [getPhotoPath(fileName)], () =>
-      page.getByRole('button', { name: t('media:chooseFromGallery') }).click(),
-    );
-    await expect(page.getByRole('dialog')).toBeHidden();
-  };
-  await expect(page.getByText(t('editor:photos.invitation'))).toBeVisible();
-  await capture(page, 'editor-empty');
+test(
+  'listing editor',
+  { tag: '@main' },
+  async ({ createMember, openApp, language, t, capture }) => {
+    const page = await openApp('/listings/new', {
+      member: await createMember({ home: { lat: 31.95, lng: 35.92 } }),
+    });
+    const addPhoto = async (fileName: string): Promise<void> => {
+      await page.getByRole('button', { name: t('media:addPhotos') }).click();
+      await pickPhotos(page, [getPhotoPath(fileName)], () =>
+        page.getByRole('button', { name: t('media:chooseFromGallery') }).click(),
+      );
+      await expect(page.getByRole('dialog')).toBeHidden();
+    };
+    await expect(page.getByText(t('editor:photos.invitation'))).toBeVisible();
+    await capture(page, 'editor-empty');
 
-  await addPhoto('chuttersnap-324234');
-  await expect(page.getByText(t('editor:photos.cover'), { exact: true })).toBeVisible();
-  // A route that is never answered keeps this upload running.
-  await page.route(`${API_URL}/media`, () => undefined);
-  await Promise.all([page.waitForRequest(`${API_URL}/media`), addPhoto('brandi-redd-104140')]);
-  await page.route(`${API_URL}/media`, (route) => route.abort());
-  await addPhoto('zoltan-tasi-423051');
-  await page
-    .getByLabel(t('editor:title.label'))
-    .fill(language === 'en' ? 'Nikkormat film camera' : 'كاميرا فيلم Nikkormat');
-  await page.getByRole('radio', { name: t('editor:type.both') }).click();
-  await page.getByLabel(t('editor:price')).fill('120');
-  await page.getByRole('button', { name: t('editor:category.label') }).click();
-  await page.getByRole('radio', { name: t('listings:categories.electronics') }).click();
-  await page.getByRole('radio', { name: t('listings:conditions.good'), exact: true }).click();
-  await page.getByRole('button', { name: t('editor:create.submit') }).click();
-  await expect(page.getByText(t('editor:validation.wants'))).toBeVisible();
-  await capture(page, 'editor-errors');
+    await addPhoto('chuttersnap-324234');
+    await expect(page.getByText(t('editor:photos.cover'), { exact: true })).toBeVisible();
+    // A route that is never answered keeps this upload running.
+    await page.route(`${API_URL}/media`, () => undefined);
+    await Promise.all([page.waitForRequest(`${API_URL}/media`), addPhoto('brandi-redd-104140')]);
+    await page.route(`${API_URL}/media`, (route) => route.abort());
+    await addPhoto('zoltan-tasi-423051');
+    await page
+      .getByLabel(t('editor:title.label'))
+      .fill(language === 'en' ? 'Nikkormat film camera' : 'كاميرا فيلم Nikkormat');
+    await page.getByRole('radio', { name: t('editor:type.both') }).click();
+    await page.getByLabel(t('editor:price')).fill('120');
+    await page.getByRole('button', { name: t('editor:category.label') }).click();
+    await page.getByRole('radio', { name: t('listings:categories.electronics') }).click();
+    await page.getByRole('radio', { name: t('listings:conditions.good'), exact: true }).click();
+    await page.getByRole('button', { name: t('editor:create.submit') }).click();
+    await expect(page.getByText(t('editor:validation.wants'))).toBeVisible();
+    await capture(page, 'editor-errors');
 
-  await page.getByRole('button', { name: t('editor:photos.cover') }).click();
-  await capture(page, 'editor-photo-actions');
+    await page.getByRole('button', { name: t('editor:photos.cover') }).click();
+    await capture(page, 'editor-photo-actions');
 
-  await page.reload();
-  await expect(page.getByText(t('editor:draft.restored'))).toBeVisible();
-  await capture(page, 'editor-draft');
+    await page.reload();
+    await expect(page.getByText(t('editor:draft.restored'))).toBeVisible();
+    await capture(page, 'editor-draft');
 
-  await page.getByRole('button', { name: t('editor:location.change') }).click();
-  await expect(page.getByTestId('map-pin')).toBeVisible();
-  await capture(page, 'editor-location');
-});
+    await page.getByRole('button', { name: t('editor:location.change') }).click();
+    await expect(page.getByTestId('map-pin')).toBeVisible();
+    await capture(page, 'editor-location');
+  },
+);

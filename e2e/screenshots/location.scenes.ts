@@ -1,7 +1,9 @@
-import { expect, signInDemoMember, test } from './sceneTest';
+import { expect, test } from './sceneTest';
 
-test('set location', { tag: '@main' }, async ({ openApp, language, t, capture }) => {
-  const page = await openApp('/set-location', { member: await signInDemoMember('layla') });
+test('set location', { tag: '@main' }, async ({ createMember, openApp, language, t, capture }) => {
+  const page = await openApp('/set-location', {
+    member: await createMember({ home: { lat: 31.95, lng: 35.92 } }),
+  });
   await expect(page.getByTestId('map-pin')).toBeVisible();
   await capture(page, 'location-home');
 
