@@ -1,10 +1,10 @@
+import { clsx } from 'clsx';
 import { useRouter } from 'expo-router';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { clsx } from 'clsx';
 
 import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';

@@ -3,8 +3,6 @@ export const matches = {
   mutualIntro: 'جيران يريدون غرضًا من أغراضك، وعندهم ما تبحث عنه.',
   oneWayTitle: 'عندهم ما تبحث عنه',
   oneWayIntro: 'طلبوا شيئًا آخر، لكن عرضك قد يعجبهم.',
-  youGive: 'تعطي',
-  youGet: 'تأخذ',
   theirWants: 'المطلوب: {{wants}}',
   yourWants: 'أنت طلبت: {{wants}}',
   offer: 'اعرض هذه المبادلة',

@@ -3,8 +3,6 @@ export const matches = {
   mutualIntro: 'People nearby who want something of yours and have something you asked for.',
   oneWayTitle: 'They have what you want',
   oneWayIntro: 'They asked for something else, but your offer may still tempt them.',
-  youGive: 'You give',
-  youGet: 'You get',
   theirWants: 'Wants: {{wants}}',
   yourWants: 'You asked for: {{wants}}',
   offer: 'Offer this swap',
