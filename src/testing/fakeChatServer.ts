@@ -29,6 +29,8 @@ export class FakeChatServer {
     this.serve('/conversations', () => ({ items: [this.getConversation()], nextCursor: null }));
     this.serve('/conversations/unread-count', () => ({ totalUnreadCount: this.getUnreadCount() }));
     this.serve(path, () => this.getConversation());
+    this.serve(`${path}/offers`, () => ({ items: [], nextCursor: null }));
+    this.serve(`${path}/deal`, () => ({ deal: null }));
     this.serve(`${path}/messages`, ({ afterSequenceNumber, pageSize = 0 }) => ({
       items:
         afterSequenceNumber === undefined

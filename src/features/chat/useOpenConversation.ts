@@ -24,6 +24,7 @@ export function useOpenConversation(): UseMutationResult<Conversation, Error, st
     mutationFn: async (listingId) => findConversation(listingId) ?? openConversation(listingId),
     onSuccess: (conversation) => {
       queryClient.setQueryData(chatKeys.conversation(conversation.id), conversation);
+      void queryClient.invalidateQueries({ queryKey: chatKeys.list, refetchType: 'all' });
       router.push(`/conversations/${conversation.id}`);
     },
     onError: (error) => showToast(getErrorMessage(error), 'error'),

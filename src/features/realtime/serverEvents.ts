@@ -11,6 +11,10 @@ import {
 import { catchUpChat } from '@/features/chat/catchUp';
 import { showTypingIndicator } from '@/features/chat/typingStore';
 import { applyListingUpdate } from '@/features/listings/cacheUpdates';
+import { applyOfferUpdate } from '@/features/offers/cacheUpdates';
+import { offerKeys } from '@/features/offers/queryKeys';
+import { applyDealUpdate } from '@/features/reviews/cacheUpdates';
+import { dealKeys } from '@/features/reviews/queryKeys';
 
 /** Routes each server event to the features whose data it changes. Returns the unsubscribers. */
 export function subscribeToCacheEvents(queryClient: QueryClient): (() => void)[] {
@@ -24,10 +28,14 @@ export function subscribeToCacheEvents(queryClient: QueryClient): (() => void)[]
       applyConversationListingUpdate(queryClient, update);
       applyListingUpdate(queryClient, update.listing);
     }),
+    subscribeToServerEvent('offer:update', (offer) => applyOfferUpdate(queryClient, offer)),
+    subscribeToServerEvent('deal:update', (deal) => applyDealUpdate(queryClient, deal)),
   ];
 }
 
 /** Refetches the data whose events may have been missed while the socket was down. */
 export function catchUp(queryClient: QueryClient): void {
   void catchUpChat(queryClient);
+  void queryClient.invalidateQueries({ queryKey: offerKeys.all });
+  void queryClient.invalidateQueries({ queryKey: dealKeys.all });
 }

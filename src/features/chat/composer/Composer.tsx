@@ -58,7 +58,7 @@ export function Composer({ conversation, onSend }: ComposerProps): ReactElement 
           recipientName={getMemberName(conversation.otherMember)}
           onConfirm={({ lat, lng }) => onSend({ kind: 'location', lat, lng })}
         />
-        <View className="me-2 min-h-11 flex-1 flex-row rounded-card border border-border bg-background px-4">
+        <View className="me-2 ms-1 min-h-11 flex-1 flex-row rounded-card border border-border bg-background px-4">
           <Input
             multiline
             value={draft}

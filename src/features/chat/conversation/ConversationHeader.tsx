@@ -55,6 +55,7 @@ export function ConversationHeader({ conversation }: ConversationHeaderProps): R
         onPress={() => setIsMenuOpen(true)}
       />
       <ActionSheet
+        title={name}
         isOpen={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
         actions={[

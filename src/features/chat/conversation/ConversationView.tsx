@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Conversation } from '@/api/conversations';
 import { OfflineBar } from '@/components/OfflineBar';
 import { FOOTER_PADDING } from '@/components/ScreenFooter';
+import { DealPrompt } from '@/features/reviews/DealPrompt';
 
 import type { ChatMessage } from '../messageContent';
 import { enqueueMessage, type OutboxContent } from '../outbox/outboxStore';
@@ -67,6 +68,7 @@ export function ConversationView({ conversation }: ConversationViewProps): React
             onOpenMenu={openMenu}
           />
         )}
+        <DealPrompt conversation={conversation} />
         <ConversationFooter conversation={conversation} onSend={send} />
         {menu && (
           <MessageMenu

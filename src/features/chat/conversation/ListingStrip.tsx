@@ -6,6 +6,7 @@ import { Pressable, View } from 'react-native';
 import type { Conversation } from '@/api/conversations';
 import { Text } from '@/components/Text';
 import { formatListingPrice } from '@/features/listings/formatListingPrice';
+import { ConversationOfferButton } from '@/features/offers/ConversationOfferButton';
 
 import { ListingThumbnail } from '../ListingThumbnail';
 
@@ -36,6 +37,7 @@ export function ListingStrip({ conversation }: ListingStripProps): ReactElement 
           </Text>
         </View>
       </Pressable>
+      <ConversationOfferButton conversation={conversation} />
     </View>
   );
 }

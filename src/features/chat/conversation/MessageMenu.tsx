@@ -50,5 +50,5 @@ export function MessageMenu({
     );
   }
 
-  return <ActionSheet {...sheetState} actions={actions} />;
+  return <ActionSheet {...sheetState} title={t('actions.title')} actions={actions} />;
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/Text';
+import { OfferCard } from '@/features/offers/OfferCard';
 
 import { type ChatMessage, getMessageContent, isOutboxMessage } from '../messageContent';
 import { retryMessage } from '../outbox/outboxStore';
@@ -37,6 +38,7 @@ export function MessageBody({ message, bubble }: MessageBodyProps): ReactElement
     case 'location':
       return <LocationBubble {...props} pin={content} />;
     case 'offer':
+      return <OfferCard offerId={content.offerId} />;
     case 'removed':
       return (
         <Bubble {...props} onLongPress={undefined}>

@@ -62,6 +62,7 @@ export const chat = {
   },
   history: { latest: 'الانتقال إلى آخر رسالة' },
   actions: {
+    title: 'خيارات الرسالة',
     copy: 'نسخ',
     retry: 'إعادة الإرسال',
     discard: 'حذف الرسالة',

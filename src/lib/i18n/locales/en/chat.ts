@@ -58,6 +58,7 @@ export const chat = {
   },
   history: { latest: 'Go to the latest message' },
   actions: {
+    title: 'Message options',
     copy: 'Copy',
     retry: 'Send again',
     discard: 'Delete message',
