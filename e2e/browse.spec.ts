@@ -13,11 +13,11 @@ async function getBounds(locator: Locator): Promise<DOMRect> {
   return locator.evaluate((element) => element.getBoundingClientRect().toJSON());
 }
 
-/** Presses the point of the 1–50 km slider that stands for `radiusKm`. */
+/** Presses the middle of the step for `radiusKm` on the 1–50 km slider. */
 async function setRadius(page: Page, radiusKm: number): Promise<void> {
   const slider = page.getByRole('slider');
   const { width, height } = await getBounds(slider);
-  await slider.click({ position: { x: (width * (radiusKm - 1)) / 49, y: height / 2 } });
+  await slider.click({ position: { x: (width * (radiusKm - 0.5)) / 50, y: height / 2 } });
 }
 
 test('a card shows 5 km, and disappears when the radius becomes 3 km (check 4)', async ({

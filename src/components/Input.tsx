@@ -1,6 +1,6 @@
 import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import type { ComponentType, ReactElement, Ref } from 'react';
-import { I18nManager, TextInput, type TextInputProps } from 'react-native';
+import { I18nManager, Platform, TextInput, type TextInputProps } from 'react-native';
 
 import { containsArabic } from '@/lib/text';
 import { useTheme } from '@/lib/theme';
@@ -20,12 +20,16 @@ export function Input({ style, ...props }: InputProps): ReactElement {
   const isInSheet = useBottomSheetInternal(true) !== null;
   const Component = isInSheet ? SheetTextInput : TextInput;
   const script = containsArabic(props.value || props.placeholder || '') ? 'arabic' : 'latin';
+  const accentColor = colors['primary-text'];
 
   return (
     <Component
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors['foreground-muted']}
-      selectionColor={colors['primary-text']}
+      cursorColor={accentColor}
+      selectionHandleColor={accentColor}
+      // Android draws the selection in exactly this color; iOS also uses it for the cursor.
+      selectionColor={Platform.OS === 'android' ? `${accentColor}4D` : accentColor}
       style={[
         {
           flex: 1,

@@ -31,6 +31,12 @@ export function SearchArea({ children }: SearchAreaProps): ReactElement {
     addRecentSearch(text);
   };
 
+  // Results appear while typing, so most searches end by leaving the field instead of submitting.
+  const handleBlur = (): void => {
+    addRecentSearch(searchText);
+    if (!showsRecentSearches) setIsSearching(false);
+  };
+
   return (
     <>
       <View className="flex-row items-center gap-2 px-4">
@@ -40,7 +46,7 @@ export function SearchArea({ children }: SearchAreaProps): ReactElement {
           value={searchText}
           onChangeText={typeSearchText}
           onFocus={() => setIsSearching(true)}
-          onBlur={() => !showsRecentSearches && setIsSearching(false)}
+          onBlur={handleBlur}
           onSubmitEditing={() => submitSearch(searchText)}
           className="flex-1"
         />

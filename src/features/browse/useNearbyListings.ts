@@ -8,6 +8,9 @@ import { useIsOnline } from '@/lib/useIsOnline';
 
 import type { BrowseFilters } from './filters';
 
+/** Each pause in typing is a query of its own, so these are kept briefly and only in memory. */
+const TEXT_SEARCH_OPTIONS = { gcTime: 5 * 60_000, meta: { persist: false } };
+
 /** `data` is the flat list of the loaded pages. */
 export function useNearbyListings(
   filters: BrowseFilters,
@@ -25,6 +28,6 @@ export function useNearbyListings(
     // The previous cards stay while the next search loads. Offline, they would stay for good.
     placeholderData: (previous) =>
       isOnline && previous?.pages[0]?.items.length ? previous : undefined,
-    meta: { persist: filters.q === '' },
+    ...(filters.q !== '' && TEXT_SEARCH_OPTIONS),
   });
 }

@@ -3,17 +3,20 @@ import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query'
 import type { Listing, ListingStatus, ListingSummary } from '@/api/listings';
 import { matchKeys } from '@/features/matches/queryKeys';
 
+import { flattenPages } from './queries';
 import { listingKeys } from './queryKeys';
 
 type ListingPages = InfiniteData<{ items: ListingSummary[] }>;
 
 function removeFromLists(queryClient: QueryClient, queryKey: QueryKey, listingId: string): void {
   queryClient.setQueriesData<ListingPages>({ queryKey }, (data) => {
-    const pages = data?.pages.map((page) => ({
+    // Returning undefined leaves a list as it is, so that a stale one is still refetched.
+    if (!data || !flattenPages(data).some(({ id }) => id === listingId)) return undefined;
+    const pages = data.pages.map((page) => ({
       ...page,
-      items: page.items.filter((listing) => listing.id !== listingId),
+      items: page.items.filter(({ id }) => id !== listingId),
     }));
-    return data && pages && { ...data, pages };
+    return { ...data, pages };
   });
 }
 
