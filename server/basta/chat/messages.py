@@ -4,7 +4,7 @@ from dataclasses import replace
 from uuid import UUID
 
 import limits
-from sqlalchemy import bindparam, delete, exists, select
+from sqlalchemy import Uuid, bindparam, delete, exists, select
 from sqlalchemy.orm import Session
 
 from basta.accounts.blocks import MemberBlockedError
@@ -23,7 +23,8 @@ from basta.notifications.service import delete_message_notification
 
 MESSAGE_LIMIT = RateLimit("messages", limits.parse("120/minute"))
 
-SENDER_ID, RECIPIENT_ID = bindparam("sender_id"), bindparam("recipient_id")
+SENDER_ID = bindparam("sender_id", type_=Uuid())
+RECIPIENT_ID = bindparam("recipient_id", type_=Uuid())
 SELECT_SEND_CHECKS = select(
     select(Message.id)
     .where(Message.sender_id == SENDER_ID, Message.client_id == bindparam("client_id"))

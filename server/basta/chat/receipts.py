@@ -80,7 +80,8 @@ def relay_typing(session: Session, user: User, conversation_id: UUID) -> None:
 
 
 def count_unread_messages(session: Session, member_id: UUID) -> int:
-    return session.scalars(SELECT_TOTAL_UNREAD_COUNT, {"member_id": member_id}).one()
+    total: int = session.scalars(SELECT_TOTAL_UNREAD_COUNT, {"member_id": member_id}).one()
+    return total
 
 
 def has_block(session: Session, conversation: Conversation) -> bool:

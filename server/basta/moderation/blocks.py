@@ -18,10 +18,11 @@ def block_member(session: Session, user: User, member_id: UUID) -> None:
         raise InvalidFieldsError({"userId": "invalid"}, "userId must be another member")
     if session.get(User, member_id) is None:
         raise NotFoundError("Member")
+    # This locks listings, which come before the members' rows in the lock order.
+    cancel_offers_between(session, user.id, member_id)
     session.execute(
         insert(Block).values(blocker_id=user.id, blocked_id=member_id).on_conflict_do_nothing()
     )
-    cancel_offers_between(session, user.id, member_id)
 
 
 def unblock_member(session: Session, user: User, member_id: UUID) -> None:

@@ -15,6 +15,7 @@ import { applyOfferUpdate } from '@/features/offers/cacheUpdates';
 import { offerKeys } from '@/features/offers/queryKeys';
 import { applyDealUpdate } from '@/features/reviews/cacheUpdates';
 import { dealKeys } from '@/features/reviews/queryKeys';
+import { refreshNotifications } from '@/features/notifications/cacheUpdates';
 
 /** Routes each server event to the features whose data it changes. Returns the unsubscribers. */
 export function subscribeToCacheEvents(queryClient: QueryClient): (() => void)[] {
@@ -24,6 +25,8 @@ export function subscribeToCacheEvents(queryClient: QueryClient): (() => void)[]
     subscribeToServerEvent('receipt:update', (receipt) => applyReceiptUpdate(queryClient, receipt)),
     subscribeToServerEvent('unread:update', (update) => applyUnreadUpdate(queryClient, update)),
     subscribeToServerEvent('typing:update', (update) => showTypingIndicator(update.conversationId)),
+    subscribeToServerEvent('notification:new', () => void refreshNotifications(queryClient)),
+    subscribeToServerEvent('notification:read', () => void refreshNotifications(queryClient)),
     subscribeToServerEvent('listing:update', (update) => {
       applyConversationListingUpdate(queryClient, update);
       applyListingUpdate(queryClient, update.listing);
@@ -38,4 +41,5 @@ export function catchUp(queryClient: QueryClient): void {
   void catchUpChat(queryClient);
   void queryClient.invalidateQueries({ queryKey: offerKeys.all });
   void queryClient.invalidateQueries({ queryKey: dealKeys.all });
+  void refreshNotifications(queryClient);
 }

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 
+import { NotificationHost } from '@/features/notifications/NotificationHost';
 import { usePreferencesSync } from '@/features/preferences/usePreferencesSync';
 import { useAccountRefresh } from '@/features/profile/useAccountRefresh';
 import { useRealtime } from '@/features/realtime/useRealtime';
@@ -22,6 +23,7 @@ export function MemberLayout(): ReactElement {
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
       </Stack>
+      <NotificationHost />
     </>
   );
 }

@@ -1,0 +1,3 @@
+export const safetyKeys = {
+  blockedMembers: ['safety', 'blockedMembers'] as const,
+};
