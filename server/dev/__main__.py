@@ -17,6 +17,7 @@ from basta.app import create_app
 from basta.core.storage import DiskStorage
 from dev import databases
 from dev.console_mailer import ConsoleMailer
+from dev.demo.seed import describe_demo_logins, seed_empty_database
 from dev.embedded_worker import start_embedded_worker
 from dev.settings import build_settings, get_data_directory, load_secret_key
 
@@ -65,12 +66,12 @@ def main() -> None:
 
     if not is_running_from_reloader():
         prepare_database(database_url, should_reset=arguments.reset)
+        if not arguments.no_seed:
+            seed_empty_database(create_development_app(database_url))
+            print(describe_demo_logins())
+        lan_url = f"http://{get_interface_ip(socket.AF_INET)}:{port}"
+        print(f"API: http://localhost:{port}, or {lan_url} on the LAN", flush=True)
     app = create_development_app(database_url)
-    if not is_running_from_reloader():
-        lan_address = get_interface_ip(socket.AF_INET)
-        print(
-            f"API: http://localhost:{port}, or http://{lan_address}:{port} on the LAN", flush=True
-        )
     if arguments.no_reload or is_running_from_reloader():
         start_embedded_worker(app.extensions["celery"])
     # Werkzeug's debugger stays off: it would let anyone on the LAN run code.

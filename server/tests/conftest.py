@@ -2,11 +2,12 @@
 
 import secrets
 from contextlib import contextmanager
+from functools import partial
 from uuid import uuid4
 
 import hypothesis
 import pytest
-from sqlalchemy import event, select, text
+from sqlalchemy import event, text
 
 from basta.accounts.authentication import create_access_token
 from basta.accounts.models import Block, Preferences, User
@@ -14,12 +15,12 @@ from basta.accounts.sessions import create_login_session
 from basta.accounts.sockets import socket_identities
 from basta.app import create_app
 from basta.core.database import open_transaction
-from basta.core.job_outbox import Job, run_job
 from basta.core.models import Base
 from basta.core.storage import DiskStorage
 from basta.media.models import Upload
 from basta.media.urls import build_photo_url
 from dev import databases
+from dev.jobs import run_pending_jobs
 from dev.settings import build_settings
 from tests.support.locations import AMMAN_LAT, AMMAN_LNG
 from tests.support.mail import RecordingMailer
@@ -208,18 +209,8 @@ def create_block(open_session):
 
 
 @pytest.fixture
-def run_jobs(open_session):
-    """Runs the outbox's jobs, oldest first, until none is left."""
-
-    def run():
-        while True:
-            with open_session() as session:
-                job_id = session.scalar(select(Job.id).order_by(Job.created_at).limit(1))
-                if job_id is None:
-                    return
-                run_job(session, job_id)
-
-    return run
+def run_jobs(app):
+    return partial(run_pending_jobs, app)
 
 
 @pytest.fixture
