@@ -4,7 +4,7 @@ from typing import TypeVar
 
 Result = TypeVar("Result")
 
-POLL_INTERVAL_SECONDS = 0.02
+POLL_INTERVAL_SECONDS = 0.1
 
 
 def wait_until(

@@ -6,13 +6,13 @@ from uuid import UUID
 from flask import Flask, current_app, request
 from flask_socketio import SocketIO
 from gevent.monkey import is_module_patched
-from socketio import RedisManager
 from sqlalchemy.orm import Session
 
 from basta.core.config import Settings, get_redis_options
 from basta.core.database import run_after_commit
 from basta.core.request_body import MAX_PAYLOAD_BYTES
 from basta.core.schemas import Schema
+from basta.core.socket_queue import RecoveringRedisManager
 
 Payload = TypeVar("Payload", bound=Schema)
 
@@ -55,7 +55,7 @@ def get_socketio() -> SocketIO:
 def create_socketio(app: Flask, settings: Settings) -> SocketIO:
     manager = None
     if settings.redis_url:
-        manager = RedisManager(settings.redis_url, redis_options=get_redis_options())
+        manager = RecoveringRedisManager(settings.redis_url, redis_options=get_redis_options())
     return SocketIO(
         app,
         async_mode="gevent" if is_module_patched("socket") else "threading",
