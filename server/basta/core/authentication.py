@@ -46,6 +46,8 @@ def register_authentication(app: Flask, settings: Settings) -> None:
         JWT_SECRET_KEY=Key.load(settings.secret_key.get_secret_value(), "HS256"),
         JWT_ACCESS_TOKEN_EXPIRES=ACCESS_TOKEN_LIFETIME,
         JWT_REFRESH_TOKEN_EXPIRES=REFRESH_TOKEN_LIFETIME,
+        # Tokens never travel in cookies, so they need no random CSRF claim.
+        JWT_COOKIE_CSRF_PROTECT=False,
         # Servers' clocks differ slightly, and one may verify a token that another just issued.
         JWT_DECODE_LEEWAY=timedelta(seconds=2),
     )

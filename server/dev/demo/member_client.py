@@ -28,7 +28,7 @@ class MemberClient:
         response = self.app.test_client().open(path, method=method, headers=headers, **options)
         if response.status_code >= 400:
             raise RuntimeError(f"{method} {path} failed while seeding: {response.text}")
-        return response.json
+        return response.json if response.data else None
 
     def emit_event(self, name: str, payload: Json) -> None:
         socket = self.app.extensions["socketio"].test_client(
