@@ -6,6 +6,7 @@ import { Pressable, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { NotificationBell } from '@/features/notifications/NotificationBell';
 import { useAccount } from '@/features/session/useAccount';
 import { formatDistance } from '@/lib/format';
 
@@ -33,6 +34,7 @@ export function BrowseHeader(): ReactElement {
           <Icon icon={ChevronDown} />
         </View>
       </Pressable>
+      <NotificationBell />
     </View>
   );
 }

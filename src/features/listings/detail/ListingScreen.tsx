@@ -5,18 +5,19 @@ import { useEffect, type ReactElement } from 'react';
 import { ApiError } from '@/api/errors';
 import type { ListingSummary } from '@/api/listings';
 import { QueryState } from '@/components/QueryState';
+import { FavoriteButton } from '@/features/saved/FavoriteButton';
 import { useAccount } from '@/features/session/useAccount';
 
 import { removeListedListing } from '../cacheUpdates';
 import { useListing } from '../queries';
 import { useOpenedListing } from '../useOpenListing';
 import { BuyerFooter } from './BuyerFooter';
-import { BuyerToolbar } from './BuyerToolbar';
 import { DetailLayout } from './DetailLayout';
 import { ListingBody } from './ListingBody';
 import { ListingBodySkeleton } from './ListingBodySkeleton';
 import { ListingHeadline } from './ListingHeadline';
 import { OwnerFooter } from './OwnerFooter';
+import { SafetyMenu } from './SafetyMenu';
 import { UnavailableListing } from './UnavailableListing';
 
 export function ListingScreen(): ReactElement {
@@ -43,7 +44,14 @@ export function ListingScreen(): ReactElement {
   return (
     <DetailLayout
       photos={listing?.photos ?? (summary?.photo ? [summary.photo] : [])}
-      toolbar={summary && !isOwner && <BuyerToolbar listing={summary} />}
+      toolbar={
+        !isOwner && (
+          <>
+            {listing?.status === 'active' && <FavoriteButton listingId={listingId} />}
+            {listing && <SafetyMenu listing={listing} />}
+          </>
+        )
+      }
       footer={renderFooter()}
     >
       {summary && <ListingHeadline listing={summary} isOwner={isOwner} />}
