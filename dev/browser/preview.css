@@ -16,3 +16,8 @@ textarea {
 * {
   scrollbar-width: none;
 }
+
+/* A phone grows a multiline field with its text. */
+textarea {
+  field-sizing: content;
+}

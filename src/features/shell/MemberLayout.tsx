@@ -22,6 +22,7 @@ export function MemberLayout(): ReactElement {
     <>
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="listings/new" options={{ animation: 'slide_from_bottom' }} />
       </Stack>
       <NotificationHost />
     </>
