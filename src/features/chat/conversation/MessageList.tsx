@@ -8,8 +8,8 @@ import { ErrorBanner } from '@/components/ErrorBanner';
 import { IconButton } from '@/components/IconButton';
 import { Spinner } from '@/components/Spinner';
 
-import { MessageRow } from '../message/MessageRow';
 import { getMemberName } from '../memberName';
+import { MessageRow } from '../message/MessageRow';
 import type { ChatMessage } from '../messageContent';
 import type { TimelineItem } from '../timeline';
 import type { MessageHistory } from './useMessageHistory';

@@ -5,11 +5,11 @@ import { Text } from '@/components/Text';
 import { OfferCard } from '@/features/offers/OfferCard';
 
 import { type ChatMessage, getMessageContent, isOutboxMessage } from '../messageContent';
-import { retryMessage } from '../outbox/outboxStore';
 import { Bubble, type BubbleProps } from './Bubble';
 import { LocationBubble } from './LocationBubble';
 import { PhotoBubble } from './PhotoBubble';
 import { UnsentPhotoBubble } from './UnsentPhotoBubble';
+import { retryMessage } from '../outbox/outboxStore';
 
 interface MessageBodyProps {
   message: ChatMessage;

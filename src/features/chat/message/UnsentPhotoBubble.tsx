@@ -6,9 +6,9 @@ import { Photo } from '@/components/Photo';
 import type { StoredPhoto } from '@/services/photoStore';
 import { useServices } from '@/services/ServicesContext';
 
-import { useUploadProgress } from '../outbox/uploadProgressStore';
 import { Bubble, type BubbleProps } from './Bubble';
 import { getBubbleAspectRatio } from './photoAspectRatio';
+import { useUploadProgress } from '../outbox/uploadProgressStore';
 
 interface UnsentPhotoBubbleProps extends BubbleProps {
   clientId: string;
