@@ -169,6 +169,32 @@ test("reading on one device clears the badge on the member's other device", asyn
   await expect(otherDevice.getByRole('tab', { name: 'Chats', exact: true })).toBeVisible();
 });
 
+test('a socket whose access token is refused connects after a refresh', async ({
+  seller,
+  buyer,
+  conversationId,
+  openConversation,
+}) => {
+  const tokens = { ...buyer.tokens, accessToken: 'expired' };
+  const page = await openConversation({ ...buyer, tokens });
+
+  await sendMessages(seller, conversationId, ['Hello']);
+
+  await expect(getBubble(page, 'Hello')).toBeVisible();
+});
+
+test('the app opens Sign in when the server revokes the session of an open socket', async ({
+  buyer,
+  openConversation,
+}) => {
+  const page = await openConversation(buyer);
+
+  const headers = { Authorization: `Bearer ${buyer.tokens.refreshToken}` };
+  await buyer.api.post('/auth/logout', undefined, { headers });
+
+  await expect(page).toHaveURL(/sign-in/);
+});
+
 test('the other member sees a typing indicator', async ({ seller, buyer, openConversation }) => {
   const sellerPage = await openConversation(seller);
   const buyerPage = await openConversation(buyer);

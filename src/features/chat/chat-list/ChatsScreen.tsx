@@ -5,10 +5,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
+import { GroupedList } from '@/components/GroupedList';
 import { LargeTitleHeader } from '@/components/LargeTitleHeader';
-import { ListSkeleton } from '@/components/ListSkeleton';
-import { PagedList } from '@/components/PagedList';
-import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { flattenPages } from '@/features/listings/queries';
 
@@ -22,10 +20,10 @@ export function ChatsScreen(): ReactElement {
 
   return (
     <Screen header={<LargeTitleHeader title={t('list.title')} />}>
-      <QueryState
+      <GroupedList
         query={query}
-        skeleton={<ListSkeleton />}
-        isEmpty={(conversations) => conversations.length === 0}
+        getKey={({ id }) => id}
+        renderRow={(conversation) => <ConversationRow conversation={conversation} />}
         empty={
           <EmptyState
             icon={MessageCircle}
@@ -34,22 +32,7 @@ export function ChatsScreen(): ReactElement {
             action={{ label: t('list.browse'), onPress: () => router.navigate('/') }}
           />
         }
-      >
-        {(conversations) => (
-          <PagedList
-            query={query}
-            data={conversations}
-            keyExtractor={({ id }) => id}
-            renderItem={({ item, index }) => (
-              <ConversationRow
-                conversation={item}
-                isFirst={index === 0}
-                isLast={index === conversations.length - 1}
-              />
-            )}
-          />
-        )}
-      </QueryState>
+      />
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import { clsx } from 'clsx';
 import { useRouter } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import { memo, type ReactElement } from 'react';
@@ -18,14 +17,10 @@ import { useConversationPreview } from './useConversationPreview';
 
 interface ConversationRowProps {
   conversation: Conversation;
-  isFirst: boolean;
-  isLast: boolean;
 }
 
 export const ConversationRow = memo(function ConversationRow({
   conversation,
-  isFirst,
-  isLast,
 }: ConversationRowProps): ReactElement {
   const { t } = useTranslation('chat');
   const router = useRouter();
@@ -42,11 +37,7 @@ export const ConversationRow = memo(function ConversationRow({
       role="button"
       aria-label={joinDetails([name, listing.title, unreadLabel, preview.text, time])}
       onPress={() => router.push(`/conversations/${id}`)}
-      className={clsx(
-        'flex-row items-center gap-3 border-x border-b border-border bg-surface p-3.5 active:bg-surface-muted',
-        isFirst && 'rounded-t-card border-t',
-        isLast && 'rounded-b-card',
-      )}
+      className="flex-row items-center gap-3 p-3.5 active:bg-surface-muted"
     >
       <ListingThumbnail photo={listing.photo} className="h-[60px] w-[60px]" />
       <View className="flex-1">

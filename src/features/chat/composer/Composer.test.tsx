@@ -2,7 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { apiMock } from '@/testing/apiMock';
-import { messagePhoto } from '@/testing/chatFactories';
+import { messagePhoto, OTHER_MEMBER_ID } from '@/testing/chatFactories';
 import { createDeferred } from '@/testing/createDeferred';
 import { FakeChatServer } from '@/testing/fakeChatServer';
 import { createMockServices } from '@/testing/mockServices';
@@ -158,6 +158,31 @@ describe('a location', () => {
     expect(await screen.findByRole('button', { name: /Open settings/i })).toBeOnTheScreen();
     expect(server.messages).toEqual([]);
   });
+});
+
+it('asks for the notification permission at the first message', async () => {
+  const services = createMockServices();
+  jest.mocked(services.push.getPermission).mockResolvedValue('requestable');
+  await renderConversation({ services });
+  expect(services.push.requestPermission).not.toHaveBeenCalled();
+  typeText('Hello');
+
+  pressButton('Send');
+
+  await waitFor(() => expect(services.push.requestPermission).toHaveBeenCalledTimes(1));
+});
+
+it('returns when the member unblocks the other member', async () => {
+  server.conversation.isBlockedByViewer = true;
+  apiMock.onDelete(`/blocks/${OTHER_MEMBER_ID}`).reply(() => {
+    server.conversation.isBlockedByViewer = false;
+    return [204];
+  });
+  await renderConversation();
+
+  pressButton('Unblock');
+
+  expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
 });
 
 it('is replaced by a note when the other member has deleted their account', async () => {

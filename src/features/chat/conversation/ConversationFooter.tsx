@@ -1,9 +1,11 @@
+import Ban from 'lucide-react-native/icons/ban';
+import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Conversation } from '@/api/conversations';
-import { ScreenFooter } from '@/components/ScreenFooter';
-import { Text } from '@/components/Text';
+import { Banner } from '@/components/Banner';
+import { useUnblockMember } from '@/features/safety/blockMutations';
 
 import { Composer } from '../composer/Composer';
 import type { OutboxContent } from '../outbox/outboxStore';
@@ -19,19 +21,19 @@ export function ConversationFooter({
   onSend,
 }: ConversationFooterProps): ReactElement {
   const { t } = useTranslation('chat');
+  const unblock = useUnblockMember();
+  const { otherMember, isBlockedByViewer } = conversation;
 
-  if (conversation.otherMember.isDeleted) {
-    return (
-      <ScreenFooter>
-        <Text color="foreground-muted" align="center" className="py-2.5">
-          {t('composer.deleted')}
-        </Text>
-      </ScreenFooter>
-    );
+  if (otherMember.isDeleted) {
+    return <Banner tone="neutral" icon={UserX} message={t('composer.deleted')} />;
   }
-  return (
-    <ScreenFooter>
-      <Composer conversation={conversation} onSend={onSend} />
-    </ScreenFooter>
-  );
+  if (isBlockedByViewer) {
+    const action = {
+      label: t('composer.unblock'),
+      isBusy: unblock.isPending,
+      onPress: () => unblock.mutate(otherMember),
+    };
+    return <Banner tone="neutral" icon={Ban} message={t('composer.blocked')} action={action} />;
+  }
+  return <Composer conversation={conversation} onSend={onSend} />;
 }

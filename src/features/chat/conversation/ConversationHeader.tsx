@@ -12,6 +12,7 @@ import { Avatar } from '@/components/Avatar';
 import { BackButton } from '@/components/BackButton';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
+import { useSafetyActions } from '@/features/safety/useSafetyActions';
 
 import { getMemberName } from '../memberName';
 import { HeaderSubtitle } from './HeaderSubtitle';
@@ -27,8 +28,15 @@ export function ConversationHeader({ conversation }: ConversationHeaderProps): R
 
   const { listing, otherMember } = conversation;
   const name = getMemberName(otherMember);
+  const hasProfile = !otherMember.isDeleted && !conversation.isBlockedByViewer;
+  const safety = useSafetyActions({ member: otherMember });
   const openProfile = (): void => router.push(`/members/${otherMember.id}`);
   const openListing = (): void => router.push(`/listings/${listing.id}`);
+  const actions = [
+    { label: t('actions.viewListing'), icon: Tag, onPress: openListing },
+    ...(hasProfile ? [{ label: t('actions.viewProfile'), icon: User, onPress: openProfile }] : []),
+    ...(otherMember.isDeleted ? [] : safety.actions),
+  ];
 
   return (
     <View className="flex-row items-center px-1.5 py-1">
@@ -36,7 +44,7 @@ export function ConversationHeader({ conversation }: ConversationHeaderProps): R
       <Pressable
         role="button"
         accessibilityHint={t('actions.viewProfile')}
-        disabled={otherMember.isDeleted}
+        disabled={!hasProfile}
         onPress={openProfile}
         className="min-h-11 flex-1 flex-row items-center gap-2.5 active:opacity-60"
       >
@@ -58,11 +66,9 @@ export function ConversationHeader({ conversation }: ConversationHeaderProps): R
         title={name}
         isOpen={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
-        actions={[
-          { label: t('actions.viewListing'), icon: Tag, onPress: openListing },
-          { label: t('actions.viewProfile'), icon: User, onPress: openProfile },
-        ]}
+        actions={actions}
       />
+      {safety.sheets}
     </View>
   );
 }

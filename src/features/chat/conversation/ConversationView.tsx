@@ -5,7 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Conversation } from '@/api/conversations';
 import { OfflineBar } from '@/components/OfflineBar';
-import { FOOTER_PADDING } from '@/components/ScreenFooter';
+import { FOOTER_PADDING, ScreenFooter } from '@/components/ScreenFooter';
+import { useRequestPushPermission } from '@/features/notifications/useRequestPushPermission';
 import { DealPrompt } from '@/features/reviews/DealPrompt';
 
 import type { ChatMessage } from '../messageContent';
@@ -30,6 +31,7 @@ export function ConversationView({ conversation }: ConversationViewProps): React
   const insets = useSafeAreaInsets();
   const history = useMessageHistory(conversation);
   const timeline = useTimeline(conversation, history.messages);
+  const requestPushPermission = useRequestPushPermission();
   useReadReceipts(conversation.id, history.messages);
 
   const listRef = useRef<FlatList<TimelineItem>>(null);
@@ -39,6 +41,7 @@ export function ConversationView({ conversation }: ConversationViewProps): React
   const send = (content: OutboxContent): void => {
     enqueueMessage(conversation.id, content);
     listRef.current?.scrollToOffset({ offset: 0 });
+    requestPushPermission();
   };
 
   // The open keyboard covers the safe area, so the footer's padding for it slides behind.
@@ -69,7 +72,9 @@ export function ConversationView({ conversation }: ConversationViewProps): React
           />
         )}
         <DealPrompt conversation={conversation} />
-        <ConversationFooter conversation={conversation} onSend={send} />
+        <ScreenFooter>
+          <ConversationFooter conversation={conversation} onSend={send} />
+        </ScreenFooter>
         {menu && (
           <MessageMenu
             {...menu}

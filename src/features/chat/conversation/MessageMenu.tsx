@@ -9,6 +9,7 @@ import type { Schemas } from '@/api/types';
 import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
 import type { SheetState } from '@/components/Sheet';
 import { showToast } from '@/components/toastStore';
+import { useSafetyActions } from '@/features/safety/useSafetyActions';
 
 import { type ChatMessage, getMessageContent, isOutboxMessage } from '../messageContent';
 import { removeOutboxMessage, retryMessage } from '../outbox/outboxStore';
@@ -25,6 +26,11 @@ export function MessageMenu({
 }: MessageMenuProps): ReactElement {
   const { t } = useTranslation('chat');
   const content = getMessageContent(message);
+  const isReceived = !isOutboxMessage(message) && message.senderId === otherMember.id;
+  const safety = useSafetyActions({
+    member: otherMember,
+    target: isReceived ? { targetType: 'message', targetId: message.id } : undefined,
+  });
   const actions: SheetAction[] = [];
 
   const copyText = async (text: string): Promise<void> => {
@@ -49,6 +55,12 @@ export function MessageMenu({
       },
     );
   }
+  if (isReceived && !otherMember.isDeleted) actions.push(...safety.actions);
 
-  return <ActionSheet {...sheetState} title={t('actions.title')} actions={actions} />;
+  return (
+    <>
+      <ActionSheet {...sheetState} title={t('actions.title')} actions={actions} />
+      {safety.sheets}
+    </>
+  );
 }

@@ -4,6 +4,7 @@ import { Image } from 'expo-image';
 import { Linking } from 'react-native';
 
 import { rotateTokens } from '@/api/tokens';
+import { apiMock } from '@/testing/apiMock';
 import { CONVERSATION_ID, messagePhoto, VIEWER_ID } from '@/testing/chatFactories';
 import { FakeChatServer } from '@/testing/fakeChatServer';
 import { renderConversation } from '@/testing/renderConversation';
@@ -38,6 +39,47 @@ it('copies the text of a message from its menu', async () => {
 
   await screen.findByText('Copied');
   expect(setStringAsync).toHaveBeenCalledWith('Message 1');
+});
+
+it('reports a received message from its menu', async () => {
+  apiMock.onPost('/reports').reply(204);
+  const { id } = server.addMessage();
+  await renderConversation();
+  await chooseMenuAction('Message 1', 'Report message');
+
+  fireEvent.press(await screen.findByText('Scam or fraud'));
+  fireEvent.press(screen.getByRole('button', { name: 'Send report' }));
+
+  await screen.findByText('Report sent. Thank you.');
+  expect(JSON.parse(apiMock.history.post[0]?.data)).toMatchObject({
+    targetType: 'message',
+    targetId: id,
+  });
+});
+
+it('replaces the composer after the sender is blocked from the menu', async () => {
+  apiMock.onPost('/blocks').reply(() => {
+    server.conversation.isBlockedByViewer = true;
+    return [204];
+  });
+  server.addMessage();
+  await renderConversation();
+  await chooseMenuAction('Message 1', 'Block Omar');
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Block' }));
+
+  expect(await screen.findByText('You blocked this member.')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen();
+});
+
+it('offers no report for an own message', async () => {
+  server.addMessage({ senderId: VIEWER_ID });
+  await renderConversation();
+
+  fireEvent(screen.getByText('Message 1'), 'longPress');
+
+  await screen.findByText('Copy');
+  expect(screen.queryByText(/^Report/)).not.toBeOnTheScreen();
 });
 
 describe('a failed message', () => {

@@ -9,6 +9,7 @@ import { joinDetails } from '@/lib/format';
 
 import {
   type ChatMessage,
+  getMessageContent,
   getMessageSummary,
   getMessageTime,
   isOutboxMessage,
@@ -35,6 +36,10 @@ export const MessageRow = memo(function MessageRow({
 }: MessageRowProps): ReactElement {
   const { t } = useTranslation('chat');
   const time = getMessageTime(message);
+  // The menu offers Report for a received message, Retry for a failed one, and Copy for text.
+  const hasMenu =
+    status === null || status === 'failed' || getMessageContent(message).kind === 'text';
+  const onLongPress = hasMenu ? () => onOpenMenu(message) : undefined;
   const label = joinDetails([
     status ? t('message.you') : otherMemberName,
     getMessageSummary(message),
@@ -55,10 +60,7 @@ export const MessageRow = memo(function MessageRow({
           {formatDay(time)}
         </Text>
       )}
-      <MessageBody
-        message={message}
-        bubble={{ label, time, status, onLongPress: () => onOpenMenu(message) }}
-      />
+      <MessageBody message={message} bubble={{ label, time, status, onLongPress }} />
       {isOutboxMessage(message) && status === 'failed' && <FailureNote message={message} />}
     </View>
   );
