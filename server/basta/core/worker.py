@@ -35,9 +35,12 @@ def create_celery(app: Flask, settings: Settings) -> Celery:
         task_ignore_result=True,
         # The outbox retries, so a request never waits for an unavailable broker.
         task_publish_retry=False,
-        broker_transport_options={**get_redis_options(), "max_retries": 0},
+        # The outbox also redelivers. Kombu's own redelivery (`ack_emulation`) crashes the worker
+        # when Redis goes down while it holds prefetched tasks.
+        broker_transport_options={**get_redis_options(), "max_retries": 0, "ack_emulation": False},
         broker_connection_max_retries=None,
         broker_connection_retry_on_startup=True,
+        worker_cancel_long_running_tasks_on_connection_loss=True,
         worker_enable_remote_control=False,
         worker_hijack_root_logger=False,
     )

@@ -4,6 +4,7 @@ from concurrent.futures import ThreadPoolExecutor
 from functools import partial
 from itertools import chain, count, cycle
 
+import psycopg
 import pytest
 from websocket import WebSocketException
 
@@ -88,6 +89,11 @@ def drop_database_connections(database_url):
         )
 
 
+def is_outbox_empty(cluster):
+    with psycopg.connect(cluster.environment["DATABASE_URL"]) as connection:
+        return not connection.execute("SELECT 1 FROM job_outbox LIMIT 1").rowcount
+
+
 @pytest.fixture(scope="module")
 def client_pairs(shared_cluster, s3_server):
     """Pairs of clients that have sent all their messages through three kinds of failure."""
@@ -113,6 +119,7 @@ def client_pairs(shared_cluster, s3_server):
             inject_fault()
         for future in futures:
             future.result()
+    wait_until(partial(is_outbox_empty, cluster), "the worker has run every job", 300)
     return pairs
 
 
