@@ -10,6 +10,7 @@ from basta.offers import locking
 from tests.support.offers import (
     accept_offer,
     assert_offer_invariants,
+    get_listing_status,
     get_offer,
     make_offer,
     patch_listing,
@@ -153,3 +154,26 @@ def test_mixed_requests_on_interlocking_swaps_keep_the_invariants(
         assert max(get_status_codes(responses)) < 500
         with open_session() as session:
             assert_offer_invariants(session)
+
+
+@repeat_race
+def test_deletion_that_races_a_block_and_an_accept_releases_the_listing(
+    seller, buyer, chair, pending_swap
+):
+    responses = run_concurrently(
+        partial(buyer.delete, "/account"),
+        partial(seller.post, "/blocks", json={"userId": buyer.id}),
+        partial(post_decision, seller, pending_swap, "accept"),
+    )
+
+    assert max(get_status_codes(responses)) < 500
+    assert get_listing_status(seller, chair) == "active"
+
+
+@repeat_race
+def test_both_members_of_a_swap_can_delete_their_accounts_at_once(seller, buyer, accepted_swap):
+    responses = run_concurrently(
+        partial(buyer.delete, "/account"), partial(seller.delete, "/account")
+    )
+
+    assert get_status_codes(responses) == [204, 204]
