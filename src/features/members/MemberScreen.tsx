@@ -7,9 +7,11 @@ import { EmptyState } from '@/components/EmptyState';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { useAccount } from '@/features/session/useAccount';
 import { goBack } from '@/lib/navigation';
 
 import { MemberActivity } from './MemberActivity';
+import { MemberMenu } from './MemberMenu';
 import { MemberSkeleton } from './MemberSkeleton';
 import { useMemberProfile } from './queries';
 
@@ -19,6 +21,7 @@ interface MemberScreenProps {
 
 export function MemberScreen({ memberId }: MemberScreenProps): ReactElement {
   const { t } = useTranslation('members');
+  const viewerId = useAccount().id;
   const query = useMemberProfile(memberId);
 
   // This outranks a cached profile, which a block or a deletion has to hide.
@@ -35,8 +38,9 @@ export function MemberScreen({ memberId }: MemberScreenProps): ReactElement {
     );
   }
 
+  const menu = query.data && memberId !== viewerId && <MemberMenu member={query.data} />;
   return (
-    <Screen header={<ScreenHeader title={t('title')} />}>
+    <Screen header={<ScreenHeader title={t('title')} trailing={menu} />}>
       <QueryState query={query} skeleton={<MemberSkeleton />}>
         {(profile) => <MemberActivity profile={profile} refetchProfile={query.refetch} />}
       </QueryState>
