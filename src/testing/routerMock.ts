@@ -20,6 +20,7 @@ jest.mock('expo-router', () => {
     useFocusEffect: (effect: React.EffectCallback) => useEffect(effect, [effect]),
     useIsFocused: jest.fn(() => true),
     useLocalSearchParams: jest.fn(() => ({})),
+    useNavigation: jest.fn(() => ({ dispatch: jest.fn() })),
     usePathname: jest.fn(() => '/'),
     useRouter: () => router,
     useScrollToTop: jest.fn(),

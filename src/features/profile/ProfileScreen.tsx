@@ -15,6 +15,7 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { ScrollScreen } from '@/components/ScrollScreen';
+import { PushPermissionBanner } from '@/features/notifications/PushPermissionBanner';
 import { AppearanceSettings } from '@/features/preferences/AppearanceSettings';
 import { NotificationSettings } from '@/features/preferences/NotificationSettings';
 import { useAccount } from '@/features/session/useAccount';
@@ -46,6 +47,7 @@ export function ProfileScreen(): ReactElement {
       </ListGroup>
       <AppearanceSettings />
       <NotificationSettings />
+      <PushPermissionBanner />
       <ListGroup title={t('account')}>
         <ListRow icon={Ban} title={t('blockedMembers')} onPress={() => router.push('/blocked')} />
         <ListRow

@@ -45,7 +45,7 @@ export const legal = {
     },
     chats: {
       title: 'Chats',
-      body: "Messages are stored on our server and aren't end-to-end encrypted. A moderator can read a reported message and the messages around it.",
+      body: "Messages are stored on our server and aren't end-to-end encrypted. A moderator sees a message only when someone in the chat reports it.",
     },
     services: {
       title: 'Other companies',
