@@ -25,10 +25,10 @@ test(
 
     await addPhoto('chuttersnap-324234');
     await expect(page.getByText(t('editor:photos.cover'), { exact: true })).toBeVisible();
-    // A route that is never answered keeps this upload running.
-    await page.route(`${API_URL}/media`, () => undefined);
-    await Promise.all([page.waitForRequest(`${API_URL}/media`), addPhoto('brandi-redd-104140')]);
-    await page.route(`${API_URL}/media`, (route) => route.abort());
+    // The first request is never answered, so its upload keeps running. Later ones fail.
+    let requestCount = 0;
+    await page.route(`${API_URL}/media`, (route) => requestCount++ > 0 && route.abort());
+    await addPhoto('brandi-redd-104140');
     await addPhoto('zoltan-tasi-423051');
     await page
       .getByLabel(t('editor:title.label'))
@@ -49,7 +49,7 @@ test(
     await expect(page.getByText(t('editor:draft.restored'))).toBeVisible();
     await capture(page, 'editor-draft');
 
-    await page.getByRole('button', { name: t('editor:location.change') }).click();
+    await page.getByText(t('editor:location.change'), { exact: true }).click();
     await expect(page.getByTestId('map-pin')).toBeVisible();
     await capture(page, 'editor-location');
   },

@@ -16,7 +16,7 @@ from basta.places.gazetteer import Place, load_places
 
 RESULT_LIMIT = 8
 
-# One point of score is worth ten times the population, or a tenth of the distance.
+# One point of score is worth ten times the population.
 NAME_SCORE = 1.5
 ALIAS_SCORE = 0.5
 LATER_WORD_SCORE = 0.0
@@ -24,6 +24,9 @@ EXACT_MATCH_BONUS = 1.5
 COUNTRY_MATCH_BONUS = 3.0
 POPULATION_OFFSET = 1_000
 DISTANCE_OFFSET_KM = 10
+DISTANCE_WEIGHT = 1.5
+# A large city has dozens of historical names, and one of them starts with almost any short text.
+MIN_ALIAS_PREFIX_LENGTH = 4
 
 ARABIC_ARTICLE = "ال"
 LATIN_ARTICLES = frozenset({"ad", "al", "an", "ar", "as", "ash", "at", "ath", "az", "el"})
@@ -34,6 +37,7 @@ class IndexEntry(NamedTuple):
     key: str
     place: Place
     score: float
+    is_alias: bool = False
 
 
 def search_places(text: str, origin: Point | None = None) -> list[Place]:
@@ -49,7 +53,8 @@ def search_places(text: str, origin: Point | None = None) -> list[Place]:
         rank = scores[place] + math.log10(place.population + POPULATION_OFFSET)
         if origin is None:
             return rank
-        return rank - math.log10(compute_distance_km(origin, place.point) + DISTANCE_OFFSET_KM)
+        distance_km = compute_distance_km(origin, place.point)
+        return rank - DISTANCE_WEIGHT * math.log10(distance_km + DISTANCE_OFFSET_KM)
 
     return heapq.nlargest(RESULT_LIMIT, scores, key=compute_rank)
 
@@ -68,7 +73,7 @@ def _build_entries(place: Place) -> Iterator[IndexEntry]:
         for start_index in range(1, len(words)):
             yield IndexEntry("".join(words[start_index:]), place, LATER_WORD_SCORE)
     for alias in place.aliases:
-        yield IndexEntry("".join(_split_words(alias)), place, ALIAS_SCORE)
+        yield IndexEntry("".join(_split_words(alias)), place, ALIAS_SCORE, is_alias=True)
 
 
 def _split_words(text: str) -> list[str]:
@@ -83,7 +88,10 @@ def _split_words(text: str) -> list[str]:
 def _match_prefix(words: list[str]) -> Iterator[tuple[Place, float]]:
     key = "".join(words)
     for entry in _find_entries(key, end_key=key + "\uffff"):
-        yield entry.place, entry.score + (EXACT_MATCH_BONUS if entry.key == key else 0)
+        if entry.key == key:
+            yield entry.place, entry.score + EXACT_MATCH_BONUS
+        elif not entry.is_alias or len(key) >= MIN_ALIAS_PREFIX_LENGTH:
+            yield entry.place, entry.score
 
 
 def _match_word_ranges(words: list[str]) -> Iterator[tuple[Place, float]]:

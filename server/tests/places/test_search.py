@@ -52,6 +52,10 @@ def test_alias_matches() -> None:
     assert find_first_place("Mecca") == ("Makkah", "SA")
 
 
+def test_short_text_matches_no_alias() -> None:
+    assert "Damascus" not in [place.name for place in search_places("sa", AMMAN)]
+
+
 def test_later_word_of_a_name_matches() -> None:
     assert find_first_place("hamam", AMMAN) == ("Marj Al Hamam", "JO")
 

@@ -44,7 +44,7 @@ export const editor = {
   price: 'السعر',
   currency: 'العملة',
   category: { label: 'الفئة', placeholder: 'اختر' },
-  wants: { label: 'المطلوب في المقابل', placeholder: 'دراجة، كرسي، كتب…' },
+  wants: { label: 'المطلوب في المقابل', placeholder: 'دراجة أو كرسي أو كتب مثلًا' },
   condition: 'الحالة',
   description: { label: 'الوصف', placeholder: 'ما الذي يهمّ الناس معرفته؟' },
   location: {
