@@ -62,3 +62,12 @@ test('with the permission, the pin starts at the device', async ({ createMember,
   const { data: account } = await member.api.get('/account');
   expect(account).toMatchObject({ homeLat: position.lat, homeLng: position.lng });
 });
+
+test('in Arabic the radius grows towards the left', async ({ createMember, openApp }) => {
+  const page = await openApp('/set-location', { member: await createMember(), language: 'ar' });
+  const slider = page.getByRole('slider');
+
+  await slider.dragTo(slider, { targetPosition: { x: 4, y: 20 } });
+
+  await expect(slider).toHaveAttribute('aria-valuenow', '50');
+});

@@ -9,6 +9,7 @@ import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/toastStore';
+import { useRequestPushPermission } from '@/features/notifications/useRequestPushPermission';
 import type { Coordinates } from '@/services/coordinates';
 import { useServices } from '@/services/ServicesContext';
 
@@ -34,6 +35,7 @@ export function NewListingForm({ home, currency, onDiscard }: NewListingFormProp
   const [initialValues] = useState(() => restoredDraft ?? createEmptyValues(home, currency));
   const form = useListingForm(initialValues);
   const hasDraft = useHasDraft();
+  const requestPushPermission = useRequestPushPermission();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   useEffect(
@@ -58,6 +60,7 @@ export function NewListingForm({ home, currency, onDiscard }: NewListingFormProp
   function openListing(listing: Listing): void {
     showToast(t('create.done'), 'success');
     router.replace(`/listings/${listing.id}`);
+    requestPushPermission();
   }
 
   function discardDraft(): void {

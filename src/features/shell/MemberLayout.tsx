@@ -23,6 +23,7 @@ export function MemberLayout(): ReactElement {
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="listings/new" options={{ animation: 'slide_from_bottom' }} />
+        <Stack.Screen name="listings/[id]/edit" options={{ animation: 'slide_from_bottom' }} />
       </Stack>
       <NotificationHost />
     </>
