@@ -8,8 +8,12 @@ test('detail for a buyer', { tag: '@main' }, async ({ openApp, t, capture }) => 
   await page.getByText('Blue reading chair').click();
   await expect(page.getByText(t('listings:detail.wants'))).toBeVisible();
   await capture(page, 'listing-detail');
+});
 
-  await page.getByRole('button', { name: t('photo.label', { position: 1, total: 1 }) }).click();
+test('second photo in the viewer', async ({ openApp, t, capture }) => {
+  const page = await openApp('/mine', { member: await signInDemoMember('layla') });
+  await page.getByText('Nikkormat film camera').click();
+  await page.getByRole('button', { name: t('photo.label', { position: 2, total: 2 }) }).click();
   await expect(page.getByRole('button', { name: t('close') })).toBeVisible();
   await capture(page, 'listing-photo-viewer');
 });

@@ -18,7 +18,7 @@ const variants = {
 } as const;
 
 const sizes = {
-  large: { className: 'min-h-[54px] rounded-control px-4', text: 'label', iconSize: 20 },
+  large: { className: 'min-h-[54px] rounded-control px-3', text: 'label', iconSize: 20 },
   small: { className: 'min-h-11 rounded-thumbnail px-3', text: 'body', iconSize: 17 },
 } as const;
 

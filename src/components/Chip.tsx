@@ -36,7 +36,13 @@ export function Chip({ label, icon, isSelected, onPress }: ChipProps): ReactElem
         )}
       >
         {icon && <Icon icon={icon} size={16} color={color} />}
-        <Text weight="semibold" color={color} numberOfLines={1} className="shrink">
+        <Text
+          variant="compact"
+          weight="semibold"
+          color={color}
+          numberOfLines={1}
+          className="shrink"
+        >
           {label}
         </Text>
       </View>

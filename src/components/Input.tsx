@@ -20,6 +20,7 @@ export function Input({ style, ...props }: InputProps): ReactElement {
   const isInSheet = useBottomSheetInternal(true) !== null;
   const Component = isInSheet ? SheetTextInput : TextInput;
   const script = containsArabic(props.value || props.placeholder || '') ? 'arabic' : 'latin';
+  const weight = props.value && !props.multiline ? 'semibold' : 'regular';
   const accentColor = colors['primary-text'];
 
   return (
@@ -37,7 +38,7 @@ export function Input({ style, ...props }: InputProps): ReactElement {
           paddingHorizontal: 0,
           paddingVertical: 12,
           color: colors.foreground,
-          fontFamily: textFonts[script].regular,
+          fontFamily: textFonts[script][weight],
           fontSize: 16,
           // Unlike that of Text, the alignment of TextInput is not mirrored.
           textAlign: I18nManager.isRTL ? 'right' : 'left',

@@ -59,6 +59,8 @@ function PhotoGallery({
   const windowSize = useWindowDimensions();
   const [activeIndex, setActiveIndex] = useState(initialIndex);
   const total = photos.length;
+  // Keeps the controls visible over a light photo.
+  const controlStyle = { backgroundColor: `${colors.scrim}99` };
 
   const renderPhoto = (photo: ViewerPhoto, index: number): ReactElement => (
     <Image
@@ -89,15 +91,22 @@ function PhotoGallery({
         className="absolute inset-x-0 flex-row items-center justify-between px-3"
         style={{ top: insets.top + 4 }}
       >
-        <IconButton
-          icon={X}
-          label={t('close')}
-          variant="plain"
-          color="on-scrim"
-          onPress={onClose}
-        />
+        <View className="rounded-full" style={controlStyle}>
+          <IconButton
+            icon={X}
+            label={t('close')}
+            variant="plain"
+            color="on-scrim"
+            onPress={onClose}
+          />
+        </View>
         {total > 1 && (
-          <Text weight="semibold" color="on-scrim" className="px-3">
+          <Text
+            weight="semibold"
+            color="on-scrim"
+            className="overflow-hidden rounded-full px-3 py-1"
+            style={controlStyle}
+          >
             {t('photo.counter', { position: activeIndex + 1, total })}
           </Text>
         )}

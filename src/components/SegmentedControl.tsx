@@ -46,10 +46,10 @@ export function SegmentedControl<Value extends string>({
               )}
             >
               <Text
+                variant="compact"
                 weight="semibold"
                 color={isSelected ? 'foreground' : 'foreground-muted'}
                 align="center"
-                style={{ fontSize: 14 }}
               >
                 {option.label}
               </Text>

@@ -40,7 +40,7 @@ export function SelectField<Value extends string>({
       >
         <Text
           variant="label"
-          weight="regular"
+          weight={selectedOption ? 'semibold' : 'regular'}
           color={selectedOption ? 'foreground' : 'foreground-muted'}
           numberOfLines={1}
           className="flex-1"

@@ -87,7 +87,12 @@ export function Sheet({ isOpen, onClose, ...contentProps }: SheetProps): ReactEl
 }
 
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
-  return <View className="rounded-t-sheet bg-background" style={style} />;
+  return (
+    <View
+      className="-mx-px rounded-t-sheet border border-b-0 border-border bg-background"
+      style={style}
+    />
+  );
 }
 
 function SheetHandle(): ReactElement {

@@ -50,7 +50,9 @@ export const ListingCard = memo(function ListingCard({ listing }: ListingCardPro
           <Text variant="label" numberOfLines={1}>
             {price}
           </Text>
-          <Text numberOfLines={1}>{title}</Text>
+          <Text variant="compact" numberOfLines={1}>
+            {title}
+          </Text>
           <Text variant="caption" color="foreground-muted" numberOfLines={1}>
             {details}
           </Text>

@@ -1,5 +1,5 @@
 import { formatNumber } from '../format';
-import { i18n } from '../i18n';
+import { getLanguage, i18n } from '../i18n';
 import { getCurrencyExponent, getCurrencySymbol } from './currencies';
 
 /** Splits minor units into digit strings; `fraction` is empty for a whole amount. */
@@ -15,7 +15,9 @@ function splitPrice(priceMinor: number, currency: string): { whole: string; frac
 function formatFraction(fraction: string): string {
   // NumberFormat.formatToParts, which names the separator, aborts on iOS.
   const separator = formatNumber(0, { minimumFractionDigits: 1 }).charAt(1);
-  return separator + Array.from(fraction, (digit) => formatNumber(Number(digit))).join('');
+  // The Arabic decimal and thousands separators look alike: ٨٫٥٠٠ would read as 8,500.
+  const digits = getLanguage() === 'ar' ? fraction.replace(/0+$/, '') : fraction;
+  return separator + Array.from(digits, (digit) => formatNumber(Number(digit))).join('');
 }
 
 /** "JOD 45", "JOD 8.500", "٤٥ د.أ", or "Free" for 0 */

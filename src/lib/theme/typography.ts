@@ -5,7 +5,7 @@ import type { FontFamily } from './fonts';
 export type FontWeight = 'regular' | 'semibold' | 'bold';
 export type Script = 'latin' | 'arabic';
 export type TextVariant =
-  'display' | 'title' | 'heading' | 'label' | 'body' | 'secondary' | 'caption' | 'tab';
+  'display' | 'title' | 'heading' | 'label' | 'body' | 'compact' | 'secondary' | 'caption' | 'tab';
 
 interface VariantStyle {
   fontSize: number;
@@ -37,6 +37,7 @@ const variantStyles: Record<TextVariant, VariantStyle> = {
   },
   label: { fontSize: 16, lineHeight: { latin: 24, arabic: 24 }, weight: 'bold' },
   body: { fontSize: 15, lineHeight: { latin: 22, arabic: 22 }, weight: 'regular' },
+  compact: { fontSize: 14, lineHeight: { latin: 21, arabic: 21 }, weight: 'regular' },
   secondary: { fontSize: 13, lineHeight: { latin: 19, arabic: 19 }, weight: 'regular' },
   caption: { fontSize: 12, lineHeight: { latin: 18, arabic: 18 }, weight: 'regular' },
   tab: { fontSize: 11, lineHeight: { latin: 16, arabic: 16 }, weight: 'semibold' },
@@ -55,7 +56,7 @@ export const textFonts: Record<Script, Record<FontWeight, FontFamily>> = {
   },
 };
 
-const HEADING_LETTER_SPACING_EM = -0.015;
+const HEADING_LETTER_SPACING_EM = -0.008;
 
 export const MAX_FONT_SCALE = 2;
 

@@ -1,13 +1,16 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { ListingSummary } from '@/api/listings';
 import { Button } from '@/components/Button';
 import { ScreenFooter } from '@/components/ScreenFooter';
 import { useOpenConversation } from '@/features/chat/useOpenConversation';
 import { MakeOfferButton } from '@/features/offers/MakeOfferButton';
+
+/** On a narrower screen both buttons fit in one row only without the icon. */
+const MIN_WIDTH_FOR_ICON = 360;
 
 interface BuyerFooterProps {
   listing: ListingSummary;
@@ -16,6 +19,7 @@ interface BuyerFooterProps {
 export function BuyerFooter({ listing }: BuyerFooterProps): ReactElement {
   const { t } = useTranslation('listings');
   const openConversation = useOpenConversation();
+  const { width } = useWindowDimensions();
   const isActive = listing.status === 'active';
 
   return (
@@ -24,7 +28,7 @@ export function BuyerFooter({ listing }: BuyerFooterProps): ReactElement {
         {isActive && <MakeOfferButton listingId={listing.id} className="grow" />}
         <Button
           label={t(isActive ? 'detail.chat' : 'detail.openChat')}
-          icon={MessageCircle}
+          icon={width >= MIN_WIDTH_FOR_ICON ? MessageCircle : undefined}
           isBusy={openConversation.isPending}
           onPress={() => openConversation.mutate(listing.id)}
           className="grow"
