@@ -61,15 +61,30 @@ def admit_member(session: Session, user: User) -> LoginSession:
 
 def verify_credentials(session: Session, form: LoginRequest, ip_address: str | None) -> User:
     """Return the member, locked. An unknown address and a wrong password are indistinguishable."""
-    check_sign_in_limits(form.email, ip_address)
     password_hash = session.scalar(select(User.password_hash).where(User.email == form.email))
-    if not verify_password(session, form.password, password_hash):
-        count_failed_sign_in(form.email, ip_address)
+    if not attempt_password(session, form.password, password_hash, form.email, ip_address):
         raise InvalidCredentialsError
     user = lock_user_with_password(session, form.email, password_hash)
     if user is None:
         raise InvalidCredentialsError
     return user
+
+
+def attempt_password(
+    session: Session,
+    password: str,
+    password_hash: str | None,
+    email: str | None,
+    ip_address: str | None,
+) -> bool:
+    """Verify `password` within the sign-in limits of `email` and `ip_address`."""
+    check_sign_in_limits(email, ip_address)
+    if not verify_password(session, password, password_hash):
+        count_failed_sign_in(email, ip_address)
+        return False
+    # Parallel guesses all pass the first check, and may have used up the limit since.
+    check_sign_in_limits(email, ip_address)
+    return True
 
 
 def lock_user_with_password(
@@ -93,9 +108,7 @@ def change_password(
 ) -> None:
     """Replace the password, and revoke every session except `login_session_id`."""
     email, current_hash = user.email, user.password_hash
-    check_sign_in_limits(email, ip_address)
-    if not verify_password(session, form.current_password, current_hash):
-        count_failed_sign_in(email, ip_address)
+    if not attempt_password(session, form.current_password, current_hash, email, ip_address):
         raise InvalidFieldsError({"currentPassword": "incorrect_password"})
     new_hash = hash_password(session, form.new_password)
     if lock_user_with_password(session, email, current_hash) is None:

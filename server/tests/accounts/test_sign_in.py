@@ -5,7 +5,7 @@ import pytest
 
 from basta.accounts import credentials
 from basta.accounts.hashing import password_context
-from basta.accounts.limits import FAILED_SIGN_INS_PER_IP
+from basta.accounts.limits import FAILED_SIGN_INS_PER_IP, count_failed_sign_in
 from basta.accounts.models import User
 from basta.core.rate_limits import consume_rate_limit
 from tests.support.accounts import EMAIL, build_member, post_login, post_registration
@@ -84,6 +84,16 @@ def test_ten_failures_stop_sign_ins(guest, member, email):
 
     assert (response.status_code, response.json["code"]) == (429, "too_many_sign_ins")
     assert 0 < int(response.headers["Retry-After"]) <= 15 * 60
+
+
+def test_correct_guess_is_refused_if_parallel_guesses_reach_the_limit(guest, member):
+    def verify_after_ten_failures(*_):
+        for _ in range(10):
+            count_failed_sign_in(EMAIL, "127.0.0.1")
+        return True
+
+    with patch.object(credentials, "verify_password", verify_after_ten_failures):
+        assert post_login(guest).status_code == 429
 
 
 def test_failures_elsewhere_do_not_lock_the_member_out(guest, member):
