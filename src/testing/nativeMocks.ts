@@ -31,7 +31,10 @@ jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
 
-jest.mock('react-native-reanimated', () => ({
+jest.mock('react-native-reanimated', () => jest.requireMock('react-native-reanimated/mock'));
+
+// Extended in place, because expo-router's testing library installs this same module.
+jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => false,
 }));

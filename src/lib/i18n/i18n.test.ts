@@ -7,8 +7,9 @@ test("a member's name is isolated in a sentence of the other direction", async (
   expect(i18n.t('labelWithCount', { label: 'ليلى', count: 3 })).toBe('\u2068ليلى\u2069, 3');
 });
 
-test('Arabic has six plural forms on an engine without Intl.PluralRules', async () => {
+test('Arabic has six plural forms on an engine without Intl.PluralRules and Intl.Locale', async () => {
   Reflect.deleteProperty(Intl, 'PluralRules');
+  Reflect.deleteProperty(Intl, 'Locale');
   jest.resetModules();
   const { i18n: reloadedI18n } = jest.requireActual<typeof I18nModule>('.');
   await reloadedI18n.changeLanguage('ar');

@@ -1,5 +1,4 @@
 // Hermes has no Intl.PluralRules; without it i18next loses the Arabic two, few and many forms.
-import '@formatjs/intl-locale/polyfill.js';
 import '@formatjs/intl-pluralrules/polyfill-force.js';
 import '@formatjs/intl-pluralrules/locale-data/ar.js';
 import '@formatjs/intl-pluralrules/locale-data/en.js';
