@@ -2,6 +2,7 @@ import { notifyManager, onlineManager, QueryClientProvider } from '@tanstack/rea
 import {
   act,
   cleanup,
+  configure,
   render,
   renderHook,
   type RenderHookResult,
@@ -27,6 +28,9 @@ interface ProviderOptions {
   language?: Language;
   services?: Services;
 }
+
+// The default of one second is too short for a first render on a busy machine.
+configure({ asyncUtilTimeout: 10_000 });
 
 const { queries, mutations } = queryClient.getDefaultOptions();
 queryClient.setDefaultOptions({
