@@ -80,6 +80,21 @@ test('conversation', { tag: '@main' }, async ({ trade, home, openApp, t, capture
   await capture(page, 'chat-message-menu');
 });
 
+test('blocked member', async ({ trade, openApp, t, capture }) => {
+  const { seller, buyer, conversationId, script } = trade;
+  await sendMessages(buyer, conversationId, [script.question]);
+  const page = await openApp(`/conversations/${conversationId}`, { member: seller });
+  await expect(page.getByText(t('chat:noReviews'))).toBeVisible();
+  await sendMessages(seller, conversationId, [script.answer]);
+  await openApp(`/conversations/${conversationId}`, { member: buyer });
+  await expect(page.getByTestId('status-read')).toBeVisible();
+
+  await seller.api.post('/blocks', { userId: buyer.account.id });
+  await page.reload();
+  await expect(page.getByText(t('chat:composer.blocked'))).toBeVisible();
+  await capture(page, 'chat-blocked');
+});
+
 test('unsent messages', async ({ trade, openApp, t, capture }) => {
   const { seller, buyer, conversationId, script } = trade;
   const photoUrl = await uploadImage(seller, 'message');
