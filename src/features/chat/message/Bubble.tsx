@@ -9,6 +9,10 @@ import { formatTime } from '@/lib/dates';
 import type { MessageStatus } from '../timeline';
 import { StatusIcon } from './StatusIcon';
 
+// Styles instead of classes: Android applies `rounded-es` to the top end corner.
+const ownCorner = { borderBottomEndRadius: 6 };
+const receivedCorner = { borderBottomStartRadius: 6 };
+
 export interface BubbleProps {
   /** What a screen reader says for the whole bubble. */
   label: string;
@@ -48,9 +52,9 @@ export function Bubble({
       onLongPress={onLongPress}
       accessibilityActions={onLongPress && [{ name: 'longpress', label: t('more') }]}
       onAccessibilityAction={onLongPress}
+      style={status ? ownCorner : receivedCorner}
       className={clsx(
         'max-w-[82%] rounded-[20px] border active:opacity-80',
-        status ? 'rounded-ee-md' : 'rounded-es-md',
         isFilled ? 'border-primary bg-primary' : 'border-border bg-surface',
         isMedia ? 'w-[248px] p-1' : 'px-3.5 pb-1.5 pt-2',
       )}

@@ -10,7 +10,7 @@ import {
   useOutboxStore,
 } from './outboxStore';
 
-export const MAX_ATTEMPT_COUNT = 3;
+const MAX_ATTEMPT_COUNT = 3;
 const RETRY_DELAY_MS = 1_000;
 
 /** Makes one attempt. It resolves once the server has stored the message. */
