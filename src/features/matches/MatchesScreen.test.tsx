@@ -42,7 +42,9 @@ test('a photo opens its listing', async () => {
 test('"Offer this swap" opens an offer with the own listing selected', async () => {
   const match = createMatch();
   apiMock.onGet('/listings/listing-1').reply(200, createListing());
-  apiMock.onGet('/listings/mine').reply(200, { items: [match.ownListing], nextCursor: null });
+  apiMock
+    .onGet(`/members/${match.ownListing.ownerId}/listings`)
+    .reply(200, { items: [match.ownListing], nextCursor: null });
   renderMatches([match]);
 
   fireEvent.press(await screen.findByRole('button', { name: 'Offer this swap' }));
