@@ -29,7 +29,7 @@ export function Badge({ label, tone = 'neutral', icon, className }: BadgeProps):
   return (
     <View
       className={clsx(
-        'flex-row items-center gap-1 rounded-full px-2.5 py-[3px]',
+        'max-w-full flex-row items-center gap-1 rounded-full px-2.5 py-[3px]',
         tones[tone].className,
         className,
       )}

@@ -19,7 +19,7 @@ const variants = {
 
 const sizes = {
   large: { className: 'min-h-[54px] rounded-control px-3', text: 'label', iconSize: 20 },
-  small: { className: 'min-h-11 rounded-thumbnail px-3', text: 'body', iconSize: 17 },
+  small: { className: 'min-h-11 rounded-thumbnail px-2.5', text: 'compact', iconSize: 17 },
 } as const;
 
 /** A labelled callback that a component shows as a button. */

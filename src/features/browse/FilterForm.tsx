@@ -59,7 +59,7 @@ export function FilterForm({ filters, onApply }: FilterFormProps): ReactElement 
 
   return (
     <>
-      <View className="-my-2 -me-3 flex-row items-center justify-between">
+      <View className="-my-2 -me-2.5 flex-row items-center justify-between">
         <Text role="heading" variant="heading">
           {t('filters.title')}
         </Text>

@@ -17,7 +17,7 @@ export function StatusButtons({ status, onSelect }: StatusButtonsProps): ReactEl
   const { t } = useTranslation('listings');
   if (NEXT_STATUSES[status].length === 0) return null;
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       {NEXT_STATUSES[status].map((nextStatus) => (
         <Button
           key={nextStatus}
@@ -25,7 +25,7 @@ export function StatusButtons({ status, onSelect }: StatusButtonsProps): ReactEl
           variant="secondary"
           size="small"
           onPress={() => onSelect(nextStatus)}
-          className="flex-1"
+          className="grow"
         />
       ))}
     </View>
