@@ -51,7 +51,10 @@ export function LocationMap({
   const insets = useSafeAreaInsets();
   const [searchText, setSearchText] = useState('');
   const [panelHeight, setPanelHeight] = useState(0);
+  // Kept after the banner has gone, so that the map does not shift under a dropped pin.
+  const [bannerHeight, setBannerHeight] = useState(0);
   const isSearching = searchText.trim().length >= MIN_SEARCH_LENGTH;
+  const controlsHeight = insets.top + EDGE_MARGIN + SEARCH_BAR_HEIGHT + bannerHeight;
 
   function finishChoice(): void {
     setSearchText('');
@@ -77,7 +80,7 @@ export function LocationMap({
         pin={pin}
         circle={pin && radiusKm ? { center: pin, radiusKm } : undefined}
         onPinChange={movePin}
-        padding={{ top: insets.top + EDGE_MARGIN + SEARCH_BAR_HEIGHT, bottom: panelHeight }}
+        padding={{ top: controlsHeight, bottom: panelHeight }}
         accessibilityLabel={t('map.label')}
         style={StyleSheet.absoluteFill}
       />
@@ -103,7 +106,11 @@ export function LocationMap({
             </View>
           ) : (
             <>
-              {devicePosition.error && <PositionBanner error={devicePosition.error} />}
+              {devicePosition.error && (
+                <View onLayout={(event) => setBannerHeight(event.nativeEvent.layout.height)}>
+                  <PositionBanner error={devicePosition.error} />
+                </View>
+              )}
               <View className="mt-auto self-end rounded-full bg-surface shadow-lg">
                 <IconButton
                   icon={LocateFixed}

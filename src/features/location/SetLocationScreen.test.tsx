@@ -45,7 +45,7 @@ function movePin(point: Coordinates): void {
 }
 
 function searchFor(text: string): void {
-  fireEvent.changeText(screen.getByLabelText('Search for a town or district'), text);
+  fireEvent.changeText(screen.getByLabelText('Find a town or district'), text);
 }
 
 function pressButton(name: string | RegExp): void {

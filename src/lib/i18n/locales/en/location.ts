@@ -15,7 +15,7 @@ export const location = {
     positionUnavailable: "We couldn't find where you are. Search for your area or drag the pin.",
   },
   search: {
-    placeholder: 'Search for a town or district',
+    placeholder: 'Find a town or district',
     empty: 'No place by that name. Try a nearby town, then drag the pin.',
     offline: 'Search needs a connection. You can still drag the pin.',
     credit: 'Place names from GeoNames (CC BY 4.0)',
