@@ -40,7 +40,7 @@ export const editor = {
     unfinished: 'تعذّر رفع إحدى الصور. أعد رفعها أو أزِلها.',
   },
   title: { label: 'العنوان', placeholder: 'ماذا تعرض؟' },
-  type: { label: 'أعرضه', sale: 'للبيع', exchange: 'للمبادلة', both: 'بيع أو مبادلة' },
+  type: { label: 'أعرضه', sale: 'للبيع', exchange: 'للمقايضة', both: 'بيع أو مقايضة' },
   price: 'السعر',
   currency: 'العملة',
   category: { label: 'الفئة', placeholder: 'اختر' },
