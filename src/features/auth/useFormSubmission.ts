@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { applyFieldErrors } from '@/api/errors';
 
@@ -23,7 +24,10 @@ export function useFormSubmission<Values extends FieldValues>(
       await sendValues(values);
     } catch (failure) {
       const fieldNames = Object.keys(values) as Path<Values>[];
-      if (!applyFieldErrors(failure, form.setError, fieldNames)) setError(failure);
+      if (applyFieldErrors(failure, form.setError, fieldNames)) return;
+      // On a small phone, the keyboard and the error banner together would cover every field.
+      Keyboard.dismiss();
+      setError(failure);
     }
   });
 

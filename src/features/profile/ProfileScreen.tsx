@@ -37,7 +37,7 @@ export function ProfileScreen(): ReactElement {
         <ListRow
           icon={MapPin}
           title={t('location')}
-          value={joinDetails([homeLabel, formatDistance(radiusKm)])}
+          subtitle={joinDetails([homeLabel, formatDistance(radiusKm)])}
           onPress={() => router.push('/set-location')}
         />
         <ListRow icon={Heart} title={t('saved')} onPress={() => router.push('/saved')} />
