@@ -5,7 +5,7 @@ import { i18n } from '@/lib/i18n';
 import { countCodePoints, normalizeDigits } from '@/lib/text';
 
 export const MIN_PASSWORD_LENGTH = 8;
-export const RESET_CODE_LENGTH = 8;
+const RESET_CODE_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 const MAX_DISPLAY_NAME_LENGTH = 50;
 
