@@ -11,11 +11,11 @@ import {
 import { catchUpChat } from '@/features/chat/catchUp';
 import { showTypingIndicator } from '@/features/chat/typingStore';
 import { applyListingUpdate } from '@/features/listings/cacheUpdates';
+import { refreshNotifications } from '@/features/notifications/cacheUpdates';
 import { applyOfferUpdate } from '@/features/offers/cacheUpdates';
 import { offerKeys } from '@/features/offers/queryKeys';
 import { applyDealUpdate } from '@/features/reviews/cacheUpdates';
 import { dealKeys } from '@/features/reviews/queryKeys';
-import { refreshNotifications } from '@/features/notifications/cacheUpdates';
 
 /** Routes each server event to the features whose data it changes. Returns the unsubscribers. */
 export function subscribeToCacheEvents(queryClient: QueryClient): (() => void)[] {

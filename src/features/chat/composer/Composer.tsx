@@ -1,4 +1,4 @@
-import Send from 'lucide-react-native/icons/send';
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -69,7 +69,7 @@ export function Composer({ conversation, onSend }: ComposerProps): ReactElement 
           />
         </View>
         <IconButton
-          icon={Send}
+          icon={SendHorizontal}
           label={t('composer.send')}
           variant="primary"
           isMirrored
