@@ -3,7 +3,8 @@
 import logging
 from collections.abc import Iterator
 
-from redis import Redis, RedisError
+from redis import ConnectionPool, RedisError
+from redis.client import PubSub
 from socketio import RedisManager
 
 logger = logging.getLogger(__name__)
@@ -21,10 +22,10 @@ class RecoveringRedisManager(RedisManager):  # type: ignore[misc]
     has_missed_events = False
 
     def _listen(self) -> Iterator[bytes]:
-        redis = Redis.from_url(self.redis_url, **self.redis_options)
+        pool = ConnectionPool.from_url(self.redis_url, **self.redis_options)
         while True:
             try:
-                with redis.pubsub(ignore_subscribe_messages=True) as subscription:
+                with PubSub(pool, ignore_subscribe_messages=True) as subscription:
                     subscription.subscribe(self.channel)
                     if self.has_missed_events:
                         self.close_local_sockets()
