@@ -13,11 +13,18 @@ async function getBounds(locator: Locator): Promise<DOMRect> {
   return locator.evaluate((element) => element.getBoundingClientRect().toJSON());
 }
 
-/** Presses the middle of the step for `radiusKm` on the 1–50 km slider. */
+/** Drags along the slider from its start until it reads `radiusKm`. */
 async function setRadius(page: Page, radiusKm: number): Promise<void> {
   const slider = page.getByRole('slider');
   const { width, height } = await getBounds(slider);
-  await slider.click({ position: { x: (width * (radiusKm - 0.5)) / 50, y: height / 2 } });
+  await slider.hover({ position: { x: 1, y: height / 2 } });
+  const { x, y } = await getBounds(slider);
+  await page.mouse.down();
+  for (let offset = 2; offset < width; offset += 2) {
+    await page.mouse.move(x + offset, y + height / 2);
+    if ((await slider.getAttribute('aria-valuenow')) === String(radiusKm)) break;
+  }
+  await page.mouse.up();
 }
 
 test('a card shows 5 km, and disappears when the radius becomes 3 km (check 4)', async ({

@@ -1,3 +1,3 @@
 export { fontAssets } from './fonts';
-export { palettes, type ColorScheme, type ColorToken } from './palettes';
+export type { ColorScheme, ColorToken } from './palettes';
 export { ThemeProvider, useTheme, type ThemePreference } from './ThemeProvider';
