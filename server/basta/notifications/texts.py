@@ -51,7 +51,7 @@ TEMPLATES: dict[Language, dict[NotificationKind, tuple[str, str]]] = {
         "offer_completed": ("اكتملت الصفقة", "اكتملت صفقة «{subject}» مع {actor}."),
         "deal_confirmation": ("أكّد الصفقة", "هل تمّت صفقة «{subject}» مع {actor}؟"),
         "review_received": ("تقييم جديد", "وصلك تقييم من {actor} عن صفقة «{subject}»."),
-        "match": ("فرصة مبادلة جديدة", "قد تناسبك مبادلة «{subject}» مع «{body}»."),
+        "match": ("فرصة مقايضة جديدة", "قد تناسبك مقايضة «{subject}» مع «{body}»."),
         "saved_search": ("جديد في بحثك المحفوظ", "نُشر «{subject}» بالقرب منك."),
         "content_removed": ("أُزيل محتوى", "أزال أحد المشرفين «{subject}» لمخالفته قواعد المجتمع."),
         "suspension_lifted": ("أهلًا بعودتك", "رُفع الإيقاف عن حسابك."),

@@ -14,7 +14,7 @@ import { createNotification } from '@/testing/notificationFactory';
 import { renderWithProviders } from '@/testing/renderWithProviders';
 import { socketMock } from '@/testing/socketMock';
 
-import { BANNER_DURATION_MS, NotificationHost } from './NotificationHost';
+import { NotificationHost } from './NotificationHost';
 
 async function renderHost(services = createMockServices()): Promise<PushService> {
   renderWithProviders(<NotificationHost />, { services });
@@ -59,14 +59,14 @@ describe('in the foreground', () => {
     expect(router.navigate).toHaveBeenCalledWith(`/conversations/${CONVERSATION_ID}`);
   });
 
-  it('hides the banner after its duration', async () => {
+  it('hides the banner after 5 seconds', async () => {
     await renderHost();
     jest.useFakeTimers();
     await receiveNotification();
 
-    act(() => jest.advanceTimersByTime(BANNER_DURATION_MS));
+    act(() => jest.advanceTimersByTime(5000));
 
-    expect(screen.queryByText('Is it available?')).toBeNull();
+    expect(screen.queryByText('Is it available?')).not.toBeOnTheScreen();
   });
 
   it('shows no banner for the open conversation', async () => {
@@ -76,7 +76,7 @@ describe('in the foreground', () => {
     await receiveNotification();
     deactivateConversation();
 
-    expect(screen.queryByText('Is it available?')).toBeNull();
+    expect(screen.queryByText('Is it available?')).not.toBeOnTheScreen();
   });
 
   it('shows no message banner over the Chats list', async () => {
@@ -85,7 +85,7 @@ describe('in the foreground', () => {
 
     await receiveNotification();
 
-    expect(screen.queryByText('Is it available?')).toBeNull();
+    expect(screen.queryByText('Is it available?')).not.toBeOnTheScreen();
   });
 
   it('shows no banner when the toggle is off', async () => {
@@ -93,7 +93,7 @@ describe('in the foreground', () => {
 
     await receiveNotification({ shouldAlert: false });
 
-    expect(screen.queryByText('Is it available?')).toBeNull();
+    expect(screen.queryByText('Is it available?')).not.toBeOnTheScreen();
   });
 
   it('shows a banner for a notification that the push service reports', async () => {

@@ -8,7 +8,7 @@ import { useAlerts } from './useAlerts';
 import { useOpenNotification } from './useOpenNotification';
 import { usePushRegistration } from './usePushRegistration';
 
-export const BANNER_DURATION_MS = 5000;
+const BANNER_DURATION_MS = 5000;
 
 /** Shows alerts and opens the tapped ones. Render it once, after the member's navigator. */
 export function NotificationHost(): ReactElement | null {

@@ -68,7 +68,7 @@ it('shows every row as read before the server has answered', async () => {
 
   fireEvent.press(await screen.findByRole('button', { name: 'Mark all as read' }));
 
-  await waitFor(() => expect(screen.queryAllByLabelText(/^Unread/)).toHaveLength(0));
+  await waitFor(() => expect(screen.queryAllByLabelText(/^Unread/).length).toBe(0));
 });
 
 it('restores the unread state when marking all fails', async () => {

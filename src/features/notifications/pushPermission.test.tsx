@@ -79,7 +79,7 @@ it('hides the banner once its button has obtained the permission', async () => {
 
   fireEvent.press(await screen.findByRole('button', { name: 'Turn on' }));
 
-  await waitFor(() => expect(screen.queryByText(/Alerts are off/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/Alerts are off/)).not.toBeOnTheScreen());
 });
 
 it('opens the system settings when the permission is blocked', async () => {
