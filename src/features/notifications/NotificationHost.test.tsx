@@ -60,8 +60,8 @@ describe('in the foreground', () => {
   });
 
   it('hides the banner after 5 seconds', async () => {
+    jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
     await renderHost();
-    jest.useFakeTimers();
     await receiveNotification();
 
     act(() => jest.advanceTimersByTime(5000));
