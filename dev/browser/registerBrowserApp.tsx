@@ -7,6 +7,7 @@ import { createApp } from '@/App';
 import { registerRootComponent } from 'expo';
 import { View } from 'react-native';
 
+import { shareThemeWithModals } from './shareThemeWithModals';
 import { API_URL_STORAGE_KEY } from './storageKeys';
 import { browserLayoutDirection } from '../fakes/browserLayoutDirection';
 import { openBrowserPhotoStore } from '../fakes/browserPhotoStore';
@@ -19,6 +20,7 @@ import { getDevelopmentApiUrl } from '../getDevelopmentApiUrl';
 export async function registerBrowserApp(): Promise<void> {
   const direction = browserLayoutDirection.getDirection();
   document.documentElement.dir = direction;
+  shareThemeWithModals();
 
   const { push, controls } = createFakePushService();
   window.fakePush = controls;
