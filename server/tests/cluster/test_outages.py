@@ -4,6 +4,7 @@ The clients' 30 s timeout is what fails a request that waits for the dependency.
 """
 
 import signal
+from functools import partial
 
 import psycopg
 import pytest
@@ -12,16 +13,15 @@ from dev.polling import wait_until
 from tests.cluster.members import build_message
 
 OUTAGES = {
-    "redis stopped": ("redis", signal.SIGKILL),
-    "redis unresponsive": ("redis", signal.SIGSTOP),
-    "worker stopped": ("worker", signal.SIGKILL),
+    "redis stopped": lambda cluster: cluster.redis.stop_process(),
+    "redis unresponsive": lambda cluster: cluster.redis.send_signal(signal.SIGSTOP),
+    "worker stopped": lambda cluster: cluster.worker.stop_process(),
 }
 
 
 @pytest.fixture(params=OUTAGES)
 def start_outage(request, cluster):
-    process_name, signal_number = OUTAGES[request.param]
-    return lambda: getattr(cluster, process_name).send_signal(signal_number)
+    return partial(OUTAGES[request.param], cluster)
 
 
 def test_message_is_acknowledged_during_an_outage_and_notified_after(
