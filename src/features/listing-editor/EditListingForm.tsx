@@ -1,9 +1,11 @@
 import { usePreventRemove } from 'expo-router/react-navigation';
+import Info from 'lucide-react-native/icons/info';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { type Listing, updateListing } from '@/api/listings';
+import { Banner } from '@/components/Banner';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { showToast } from '@/components/toastStore';
@@ -43,6 +45,11 @@ export function EditListingForm({ listing }: { listing: Listing }): ReactElement
       <ListingEditor
         form={form}
         header={<ScreenHeader title={t('edit.title')} backIcon="close" />}
+        notice={
+          listing.status === 'reserved' && (
+            <Banner tone="swap" icon={Info} message={t('edit.reserved')} />
+          )
+        }
         submitLabel={t('edit.submit')}
         offlineMessage={t('edit.offline')}
         sendListing={(body) => updateListing(listing.id, body)}

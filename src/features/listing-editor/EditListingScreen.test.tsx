@@ -65,6 +65,14 @@ test('a refused save is explained and keeps the change', async () => {
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Oak reading chair');
 });
 
+test('a reserved listing warns that a change cancels its accepted offer', async () => {
+  apiMock.onGet(LISTING_PATH).reply(200, { ...LISTING, status: 'reserved' });
+
+  renderWithProviders(<EditListingScreen />);
+
+  expect(await screen.findByText(/cancels any accepted offer/)).toBeVisible();
+});
+
 test('an unchanged form closes without a question', async () => {
   renderWithProviders(<EditListingScreen />);
 

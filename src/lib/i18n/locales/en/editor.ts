@@ -9,6 +9,7 @@ export const editor = {
     title: 'Edit listing',
     submit: 'Save changes',
     offline: "You can save once you're back online.",
+    reserved: 'Changing this item cancels any accepted offer on it.',
     done: 'Changes saved',
     discardTitle: 'Discard your changes?',
     discardMessage: 'The listing stays as it was.',
