@@ -37,7 +37,7 @@ LATIN_ARTICLE = re.compile(r"\b[ae](?:l|n|r|[dst]h?|z)[ -]", re.IGNORECASE)
 
 
 def simplify_latin_name(name: str) -> str:
-    """Drops the romanization marks that members do not write: "Al ‘Abdallī" is "Al Abdalli"."""
+    """Drop the romanization marks that members do not write: "Al ‘Abdallī" is "Al Abdalli"."""
     letters = (c for c in unicodedata.normalize("NFD", name) if not unicodedata.combining(c))
     return re.sub(r"(?<!\w)[‘’]|[‘’](?!\w)", "", "".join(letters))
 
@@ -50,7 +50,7 @@ def list_arabic_names(city: City) -> list[str]:
 
 
 def choose_arabic_name(latin_name: str, candidates: list[str]) -> str:
-    """Returns the candidate most likely to be standard Arabic, or "" if there is none.
+    """Return the candidate most likely to be standard Arabic, or "" if there is none.
 
     Alternate names carry no language tag, so Persian and Urdu spellings are among them.
     """
@@ -88,7 +88,7 @@ def build_row(city: City, overrides: dict[int, tuple[str, str]]) -> list[str | i
 
 
 def read_overrides() -> dict[int, tuple[str, str]]:
-    """Returns the Latin and Arabic display names by GeoNames ID."""
+    """Return the Latin and Arabic display names by GeoNames ID."""
     with OVERRIDES_PATH.open(encoding="utf-8", newline="") as file:
         rows = csv.DictReader(file, dialect="excel-tab")
         return {int(row["geoname_id"]): (row["name"], row["name_ar"]) for row in rows}

@@ -1,22 +1,24 @@
 """The rate limits of registration, sign-in and password reset."""
 
-from limits import parse
+import limits
 
 from basta.core.rate_limits import RateLimit, check_rate_limit, consume_rate_limit
 
 FAILED_SIGN_INS = RateLimit(
-    "failed sign-ins for one address", parse("10 per 15 minutes"), "too_many_sign_ins"
+    "failed sign-ins for one address", limits.parse("10 per 15 minutes"), "too_many_sign_ins"
 )
 # Mobile carriers put many members behind one IP address.
 FAILED_SIGN_INS_PER_IP = RateLimit(
-    "failed sign-ins from one IP address", parse("300 per 15 minutes"), "too_many_sign_ins"
+    "failed sign-ins from one IP address", limits.parse("300 per 15 minutes"), "too_many_sign_ins"
 )
 REGISTRATIONS_PER_IP = RateLimit(
-    "registrations from one IP address", parse("100/hour"), "too_many_registrations"
+    "registrations from one IP address", limits.parse("100/hour"), "too_many_registrations"
 )
-RESET_EMAILS = RateLimit("reset e-mails to one address", parse("5/hour"), "too_many_reset_emails")
+RESET_EMAILS = RateLimit(
+    "reset e-mails to one address", limits.parse("5/hour"), "too_many_reset_emails"
+)
 RESET_EMAILS_PER_IP = RateLimit(
-    "reset e-mails from one IP address", parse("100/hour"), "too_many_reset_emails"
+    "reset e-mails from one IP address", limits.parse("100/hour"), "too_many_reset_emails"
 )
 
 

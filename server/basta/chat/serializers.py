@@ -5,7 +5,7 @@ from basta.chat import schemas
 from basta.chat.history import ConversationDetails
 from basta.chat.models import Message
 from basta.listings.models import Listing
-from basta.media.schemas import serialize_photo
+from basta.media.serializers import serialize_photo
 
 
 def serialize_message(message: Message) -> schemas.Message:

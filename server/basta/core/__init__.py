@@ -1,0 +1,1 @@
+"""What every feature uses: settings, transactions, errors, jobs and sockets."""

@@ -3,16 +3,19 @@
 import base64
 from collections.abc import Callable, Sequence
 from datetime import datetime
-from typing import Annotated, Any, Generic, NamedTuple, TypeVar
+from operator import attrgetter
+from typing import Annotated, Any, Generic, NamedTuple, TypeVar, TypeVarTuple
 from uuid import UUID
 
 from pydantic import AwareDatetime, Field, TypeAdapter
-from sqlalchemy import ColumnElement, SQLColumnExpression, literal, true, tuple_
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, literal, true, tuple_
+from sqlalchemy.orm import QueryableAttribute, Session
 
 from basta.core.errors import InvalidFieldsError
 from basta.core.schemas import ResponseSchema, Schema
 
 Item = TypeVar("Item")
+Columns = TypeVarTuple("Columns")
 
 DEFAULT_PAGE_SIZE = 30
 MAX_PAGE_SIZE = 200
@@ -67,3 +70,29 @@ def split_page(
     if len(rows) <= page_size:
         return PageOfRows(rows, None)
     return PageOfRows(rows[:page_size], encode_cursor(*get_sort_key(rows[page_size - 1])))
+
+
+def select_page(
+    statement: Select[*Columns],
+    query: PageQuery,
+    timestamp_column: SQLColumnExpression[Any],
+    id_column: SQLColumnExpression[UUID],
+) -> Select[*Columns]:
+    """Restrict `statement` to the page of `query` and one more row, which `split_page` removes."""
+    return (
+        statement.where(filter_before_cursor(query.cursor, timestamp_column, id_column))
+        .order_by(timestamp_column.desc(), id_column.desc())
+        .limit(query.page_size + 1)
+    )
+
+
+def load_page(
+    session: Session,
+    statement: Select[Item],
+    query: PageQuery,
+    timestamp_column: QueryableAttribute[Any],
+    id_column: QueryableAttribute[UUID],
+) -> PageOfRows[Item]:
+    """Load one page of a statement that selects the model of both columns."""
+    rows = session.scalars(select_page(statement, query, timestamp_column, id_column)).all()
+    return split_page(rows, query.page_size, attrgetter(timestamp_column.key, id_column.key))

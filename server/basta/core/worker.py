@@ -30,7 +30,9 @@ def periodic_task(interval: timedelta) -> Callable[[PeriodicFunction], PeriodicF
 
 
 def create_celery(app: Flask, settings: Settings) -> Celery:
-    celery = Celery("basta", broker=settings.redis_url or "memory://localhost", set_as_current=False)
+    celery = Celery(
+        "basta", broker=settings.redis_url or "memory://localhost", set_as_current=False
+    )
     celery.conf.update(
         task_ignore_result=True,
         # The outbox retries, so a request never waits for an unavailable broker.

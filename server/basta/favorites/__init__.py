@@ -1,0 +1,1 @@
+"""The listings that a member has saved."""

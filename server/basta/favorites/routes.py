@@ -7,7 +7,8 @@ from basta.core.database import get_session
 from basta.core.pagination import PageQuery
 from basta.favorites import service
 from basta.favorites.schemas import FavoriteIds
-from basta.listings.schemas import ListingPage, serialize_card
+from basta.listings.schemas import ListingPage
+from basta.listings.serializers import serialize_card
 
 blueprint = APIBlueprint("favorites", __name__)
 

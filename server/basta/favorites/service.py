@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session, contains_eager
 
 from basta.accounts.models import User
 from basta.core.errors import ApiError
-from basta.core.pagination import PageOfRows, PageQuery, filter_before_cursor, split_page
+from basta.core.pagination import PageOfRows, PageQuery, load_page
 from basta.favorites.models import Favorite
 from basta.listings.errors import ListingUnavailableError
 from basta.listings.models import Listing
@@ -28,21 +28,13 @@ def list_favorite_ids(session: Session, user: User) -> Sequence[UUID]:
 
 
 def list_favorites(session: Session, user: User, query: PageQuery) -> PageOfRows[Favorite]:
-    favorites = session.scalars(
+    statement = (
         select(Favorite)
         .join(Favorite.listing)
-        .where(
-            Favorite.user_id == user.id,
-            filter_browsable(user.id),
-            filter_before_cursor(query.cursor, Favorite.created_at, Favorite.listing_id),
-        )
-        .order_by(Favorite.created_at.desc(), Favorite.listing_id.desc())
-        .limit(query.page_size + 1)
+        .where(Favorite.user_id == user.id, filter_browsable(user.id))
         .options(contains_eager(Favorite.listing).options(*CARD_LOADER_OPTIONS))
-    ).all()
-    return split_page(
-        favorites, query.page_size, lambda favorite: (favorite.created_at, favorite.listing_id)
     )
+    return load_page(session, statement, query, Favorite.created_at, Favorite.listing_id)
 
 
 def add_favorite(session: Session, user: User, listing_id: UUID) -> None:

@@ -1,4 +1,4 @@
-from limits import RateLimitItemPerDay
+import limits
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
@@ -14,7 +14,7 @@ from basta.listings.public_point import compute_public_point
 from basta.matching.tasks import queue_match_notifications
 from basta.saved_searches.tasks import notify_saved_searches
 
-NEW_LISTINGS_LIMIT = RateLimit("new listings", RateLimitItemPerDay(100), "listing_limit_reached")
+NEW_LISTING_LIMIT = RateLimit("new listings", limits.parse("100/day"), "listing_limit_reached")
 
 
 def publish_listing(session: Session, owner: User, fields: NewListing) -> tuple[Listing, bool]:
@@ -31,7 +31,7 @@ def publish_listing(session: Session, owner: User, fields: NewListing) -> tuple[
     price_minor, wants = resolve_terms(fields.type, fields.price_minor, fields.wants)
     point = resolve_point(owner, fields.lat, fields.lng)
     photos = build_photos(session, owner.id, fields.photo_urls)
-    consume_rate_limit(NEW_LISTINGS_LIMIT, owner.id)
+    consume_rate_limit(NEW_LISTING_LIMIT, owner.id)
     listing = Listing(
         owner_id=owner.id,
         client_id=fields.client_id,

@@ -9,7 +9,12 @@ from sqlalchemy.orm import Session
 from basta.accounts.blocks import exclude_blocked
 from basta.accounts.models import User
 from basta.chat.models import Conversation
-from basta.core.pagination import MAX_PAGE_SIZE, PageOfRows, filter_before_cursor, split_page
+from basta.core.pagination import (
+    MAX_PAGE_SIZE,
+    PageOfRows,
+    select_page,
+    split_page,
+)
 from basta.listing_management.access import check_ownership
 from basta.listing_management.schemas import OwnListingsQuery
 from basta.listings.models import Listing
@@ -28,18 +33,13 @@ def list_own_listings(
         .where(Conversation.listing_id == Listing.id, HAS_MESSAGES)
         .scalar_subquery()
     )
-    rows = session.execute(
+    statement = (
         select(Listing, conversation_count)
-        .where(
-            Listing.owner_id == owner.id,
-            Listing.status == query.status,
-            filter_before_cursor(query.cursor, Listing.created_at, Listing.id),
-        )
-        .order_by(Listing.created_at.desc(), Listing.id.desc())
-        .limit(query.page_size + 1)
+        .where(Listing.owner_id == owner.id, Listing.status == query.status)
         .options(*CARD_LOADER_OPTIONS)
     )
-    return split_page(rows.all(), query.page_size, lambda row: (row[0].created_at, row[0].id))
+    rows = session.execute(select_page(statement, query, Listing.created_at, Listing.id)).all()
+    return split_page(rows, query.page_size, lambda row: (row[0].created_at, row[0].id))
 
 
 def list_contacts(session: Session, owner: User, listing_id: UUID) -> Sequence[tuple[User, UUID]]:

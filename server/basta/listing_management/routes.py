@@ -15,9 +15,9 @@ from basta.listing_management.schemas import (
     OwnListing,
     OwnListingPage,
     OwnListingsQuery,
-    serialize_detail,
 )
-from basta.listings.schemas import serialize_card
+from basta.listing_management.serializers import serialize_detail
+from basta.listings.serializers import serialize_card
 
 blueprint = APIBlueprint("listing_management", __name__)
 

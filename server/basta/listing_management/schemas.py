@@ -4,17 +4,14 @@ from uuid import UUID
 
 from pydantic import Field, Strict
 
-from basta.accounts.member_summary import MemberSummary, serialize_member
-from basta.accounts.models import User
+from basta.accounts.member_summary import MemberSummary
 from basta.core.fields import ClientId, Latitude, Longitude, MultilineText, SingleLineText
-from basta.core.geo import Point
 from basta.core.pagination import Page, PageQuery
 from basta.core.schemas import ResponseSchema, Schema
 from basta.listings.fields import CurrencyCode, PriceMinor
-from basta.listings.models import Category, Condition, Listing, ListingStatus, ListingType
-from basta.listings.schemas import ListingCard, serialize_card
-from basta.media.schemas import Photo, serialize_photo
-from basta.places.gazetteer import find_nearest_place
+from basta.listings.models import Category, Condition, ListingStatus, ListingType
+from basta.listings.schemas import ListingCard
+from basta.media.schemas import Photo
 
 Title = Annotated[SingleLineText, Field(min_length=3, max_length=80)]
 Description = Annotated[MultilineText, Field(max_length=1000)]
@@ -96,28 +93,3 @@ class ListingContact(ResponseSchema):
 
 class ListingContactPage(Page[ListingContact]):
     pass
-
-
-def serialize_detail(listing: Listing, viewer: User) -> ListingDetail:
-    is_owner = listing.owner_id == viewer.id
-    point = Point(listing.lat, listing.lng) if is_owner else listing.public_point
-    place = find_nearest_place(*listing.public_point)
-    photos = [serialize_photo(photo.upload) for photo in listing.photos]
-    knows_counterparty = is_owner or listing.counterparty_id == viewer.id
-    return ListingDetail(
-        **dict(serialize_card(listing, viewer)),
-        description=listing.description,
-        condition=listing.condition,
-        wants=listing.wants,
-        photos=photos,
-        photo_urls=[photo.url for photo in photos],
-        lat=point.lat,
-        lng=point.lng,
-        public_lat=listing.public_lat,
-        public_lng=listing.public_lng,
-        place_name=place.name,
-        place_name_ar=place.name_ar,
-        owner=serialize_member(listing.owner),
-        counterparty_id=listing.counterparty_id if knows_counterparty else None,
-        updated_at=listing.updated_at,
-    )

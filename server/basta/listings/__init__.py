@@ -1,0 +1,1 @@
+"""The listing model, its public point and status machine, and Browse."""

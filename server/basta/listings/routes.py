@@ -3,7 +3,8 @@ from apiflask import APIBlueprint
 from basta.accounts.authentication import get_current_user
 from basta.core.database import get_session
 from basta.listings.browse import browse_listings, resolve_point
-from basta.listings.schemas import BrowseQuery, ListingPage, serialize_card_from
+from basta.listings.schemas import BrowseQuery, ListingPage
+from basta.listings.serializers import serialize_card_from
 
 blueprint = APIBlueprint("listings", __name__)
 

@@ -5,16 +5,13 @@ from uuid import UUID
 from pydantic import Field
 from sqlalchemy.orm import joinedload
 
-from basta.accounts.models import MAX_RADIUS_KM, MIN_RADIUS_KM, User
+from basta.accounts.models import MAX_RADIUS_KM, MIN_RADIUS_KM
 from basta.core.fields import Latitude, Longitude
-from basta.core.geo import Point
 from basta.core.pagination import Page, PageQuery
 from basta.core.schemas import ResponseSchema, Schema
 from basta.listings.fields import CurrencyCode, PriceMinor, SearchText
 from basta.listings.models import Category, Listing, ListingStatus, ListingType
-from basta.listings.nearby import get_home_point
-from basta.listings.public_point import compute_rounded_distance_km
-from basta.media.schemas import Photo, serialize_photo
+from basta.media.schemas import Photo
 
 MAX_PAGE_NUMBER = 10_000
 
@@ -53,24 +50,3 @@ class ListingCard(ResponseSchema):
 
 class ListingPage(Page[ListingCard]):
     pass
-
-
-def serialize_card(listing: Listing, viewer: User | None = None) -> ListingCard:
-    """`distance_km` is measured from the home of `viewer`, and is None without one."""
-    return serialize_card_from(listing, get_home_point(viewer) if viewer else None)
-
-
-def serialize_card_from(listing: Listing, origin: Point | None) -> ListingCard:
-    return ListingCard(
-        id=listing.id,
-        owner_id=listing.owner_id,
-        title=listing.title,
-        category=listing.category,
-        type=listing.type,
-        status=listing.status,
-        price_minor=listing.price_minor,
-        currency=listing.currency,
-        photo=serialize_photo(listing.cover.upload) if listing.cover else None,
-        distance_km=compute_rounded_distance_km(origin, listing.public_point) if origin else None,
-        created_at=listing.created_at,
-    )

@@ -1,0 +1,1 @@
+"""Swap matches between what members offer and what they want."""

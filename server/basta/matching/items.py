@@ -34,7 +34,7 @@ class Item:
 def parse_item(title: str, description: str, category: str) -> Item:
     text = f"{title}\n{description}"
     goods = _find_goods([*split_clauses(title), *split_clauses(description)[:1]])
-    if category_concept := get_category_concept(category):
+    if category_concept := _get_category_concept(category):
         if category == "books":
             # "The Lord of the Rings" is not a ring.
             goods &= set(category_concept.walk_subtree())
@@ -49,7 +49,7 @@ def parse_item(title: str, description: str, category: str) -> Item:
     )
 
 
-def get_category_concept(category: str) -> Concept | None:
+def _get_category_concept(category: str) -> Concept | None:
     name = CONCEPT_NAMES_BY_CATEGORY.get(category)
     return load_synonym_table().concepts_by_name[name] if name else None
 

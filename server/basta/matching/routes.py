@@ -3,7 +3,8 @@ from apiflask import APIBlueprint
 from basta.accounts.authentication import get_current_user
 from basta.core.database import get_session
 from basta.matching import service
-from basta.matching.schemas import MatchesQuery, SwapMatchPage, serialize_match
+from basta.matching.schemas import MatchesQuery, SwapMatchPage
+from basta.matching.serializers import serialize_match
 
 blueprint = APIBlueprint("matching", __name__)
 

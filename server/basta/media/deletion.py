@@ -15,7 +15,7 @@ UPLOADS_PER_JOB = 100
 
 
 def delete_unreferenced_uploads(session: Session, condition: ColumnElement[bool]) -> Sequence[UUID]:
-    """Deletes the rows that match `condition` and are unreferenced, and returns their IDs."""
+    """Delete the rows that match `condition` and are unreferenced, and return their IDs."""
     # A locked row is being attached by another transaction.
     upload_ids = (
         select(Upload.id).where(condition, _is_unreferenced()).with_for_update(skip_locked=True)

@@ -8,7 +8,7 @@ from basta.media.models import Upload, UploadGrant
 
 
 def erase_member_data(session: Session, user_id: UUID) -> None:
-    """Removes every photo of the member. Call it after the other features' erasures.
+    """Remove every photo of the member. Call it after the other features' erasures.
 
     A row that is still referenced stays, without its files and placeholder.
     """

@@ -94,7 +94,7 @@ def _decode_image(data: bytes) -> Image.Image:
 
 
 def _read_orientation(image: Image.Image) -> int:
-    """Returns the EXIF orientation, or 1 (upright) when the block is missing or malformed."""
+    """Return the EXIF orientation, or 1 (upright) when the block is missing or malformed."""
     try:
         orientation: int = image.getexif().get(ExifTags.Base.Orientation, 1)
     except (SyntaxError, ValueError, struct.error):
@@ -103,7 +103,7 @@ def _read_orientation(image: Image.Image) -> int:
 
 
 def _convert_to_opaque_8_bit(image: Image.Image) -> Image.Image:
-    """Returns an L, RGB or CMYK image, with transparent areas composited on white."""
+    """Return an L, RGB or CMYK image, with transparent areas composited on white."""
     if image.mode == "I;16":
         # `convert` alone clips 16-bit samples instead of scaling them.
         return image.point(lambda sample: sample / 257).convert("L")
@@ -122,7 +122,7 @@ def _convert_to_srgb(image: Image.Image, icc_profile: bytes | None) -> Image.Ima
 
 @lru_cache(maxsize=8)
 def _build_srgb_transform(icc_profile: bytes, mode: str) -> ImageCms.ImageCmsTransform | None:
-    """Returns None for an sRGB profile, and for an invalid one, which viewers ignore as well."""
+    """Return None for an sRGB profile, and for an invalid one, which viewers ignore as well."""
     try:
         profile = ImageCms.getOpenProfile(BytesIO(icc_profile))
         if ImageCms.getProfileDescription(profile).startswith("sRGB"):

@@ -30,7 +30,7 @@ class Upload(Base):
 
 
 class UploadGrant(Base):
-    """Lets a member other than the owner load a private upload."""
+    """Let a member other than the owner load a private upload."""
 
     __tablename__ = "upload_grants"
 

@@ -9,7 +9,8 @@ from basta.core.database import get_session
 from basta.core.request_body import MAX_PAYLOAD_BYTES, accept_large_body
 from basta.media import service
 from basta.media.files import Variant
-from basta.media.schemas import Photo, UploadRequest, serialize_photo
+from basta.media.schemas import Photo, UploadRequest
+from basta.media.serializers import serialize_photo
 
 blueprint = APIBlueprint("media", __name__)
 

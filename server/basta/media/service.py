@@ -26,7 +26,7 @@ PUBLIC_CACHE_CONTROL = "public, max-age=31536000, immutable"
 def create_upload(
     session: Session, user_id: UUID, content: bytes, purpose: UploadPurpose
 ) -> Upload:
-    """Re-encodes and stores `content`. Call it before the transaction's first write."""
+    """Re-encode and store `content`. Call it before the transaction's first write."""
     if len(content) > MAX_FILE_BYTES:
         raise ApiError(413, "payload_too_large", f"file exceeds {MAX_FILE_BYTES} bytes")
     consume_rate_limit(UPLOAD_LIMIT, user_id)
@@ -53,7 +53,7 @@ def get_own_uploads(
     purpose: UploadPurpose,
     field_name: str = "photoUrls",
 ) -> list[Upload]:
-    """Returns the uploads in the order of `urls`, locked against cleanup until the commit.
+    """Return the uploads in the order of `urls`, locked against cleanup until the commit.
 
     Any other URL gives the error `upload_not_found` on `field_name`.
     """
@@ -73,7 +73,7 @@ def get_own_uploads(
 
 
 def grant_access(session: Session, upload: Upload, user_id: UUID) -> None:
-    """Lets `user_id` load a private upload."""
+    """Let `user_id` load a private upload."""
     session.execute(
         insert(UploadGrant).values(upload_id=upload.id, user_id=user_id).on_conflict_do_nothing()
     )
@@ -92,7 +92,7 @@ def require_access(session: Session, upload: Upload, user_id: UUID) -> None:
 
 
 def send_upload(upload: Upload, variant: Variant = "photo") -> Response:
-    """Returns the file to a caller that has checked access and written nothing."""
+    """Return the file to a caller that has checked access and written nothing."""
     upload_id, is_private = upload.id, upload.is_private
     release_connection(get_session())
     response = build_file_response(upload_id, variant)

@@ -9,7 +9,12 @@ from sqlalchemy.orm import Session
 
 from basta.accounts.models import Block, User
 from basta.core.errors import InvalidFieldsError, NotFoundError
-from basta.core.pagination import PageOfRows, PageQuery, filter_before_cursor, split_page
+from basta.core.pagination import (
+    PageOfRows,
+    PageQuery,
+    select_page,
+    split_page,
+)
 from basta.offers.member_changes import cancel_offers_between
 
 
@@ -32,14 +37,10 @@ def unblock_member(session: Session, user: User, member_id: UUID) -> None:
 def list_blocked_members(
     session: Session, user: User, query: PageQuery
 ) -> PageOfRows[tuple[User, datetime]]:
-    rows = session.execute(
+    statement = (
         select(User, Block.created_at)
         .join(Block, Block.blocked_id == User.id)
-        .where(
-            Block.blocker_id == user.id,
-            filter_before_cursor(query.cursor, Block.created_at, Block.blocked_id),
-        )
-        .order_by(Block.created_at.desc(), Block.blocked_id.desc())
-        .limit(query.page_size + 1)
-    ).all()
+        .where(Block.blocker_id == user.id)
+    )
+    rows = session.execute(select_page(statement, query, Block.created_at, Block.blocked_id)).all()
     return split_page(rows, query.page_size, lambda row: (row[1], row[0].id))

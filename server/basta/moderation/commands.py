@@ -29,11 +29,8 @@ def revoke_role(email: str) -> None:
 def list_moderators() -> None:
     """Print the e-mail address of each moderator."""
     with open_transaction() as session:
-        for email in session.scalars(
-            select(User.email)
-            .where(User.is_moderator, User.deleted_at.is_(None))
-            .order_by(User.email)
-        ):
+        emails = session.scalars(select(User.email).where(User.is_moderator).order_by(User.email))
+        for email in emails:
             click.echo(email)
 
 

@@ -8,7 +8,13 @@ from sqlalchemy.orm import Session, joinedload
 
 from basta.accounts.models import User
 from basta.core.errors import ForbiddenError, NotFoundError
-from basta.core.pagination import PageOfRows, PageQuery, filter_before_cursor, split_page
+from basta.core.pagination import (
+    PageOfRows,
+    PageQuery,
+    load_page,
+    select_page,
+    split_page,
+)
 from basta.media.models import Upload
 from basta.moderation.models import AuditEntry, Report, Snapshot
 from basta.moderation.schemas import ReportQuery
@@ -33,16 +39,9 @@ def select_reports(moderator: User) -> Select[Report]:
 
 
 def list_reports(session: Session, moderator: User, query: ReportQuery) -> PageOfRows[Report]:
-    reports = session.scalars(
-        select_reports(moderator)
-        .where(
-            Report.status == "open" if query.status == "open" else Report.status != "open",
-            filter_before_cursor(query.cursor, Report.created_at, Report.id),
-        )
-        .order_by(Report.created_at.desc(), Report.id.desc())
-        .limit(query.page_size + 1)
-    ).all()
-    return split_page(reports, query.page_size, lambda report: (report.created_at, report.id))
+    is_open = Report.status == "open"
+    statement = select_reports(moderator).where(is_open if query.status == "open" else ~is_open)
+    return load_page(session, statement, query, Report.created_at, Report.id)
 
 
 def get_report(session: Session, moderator: User, report_id: UUID) -> Report:
@@ -67,15 +66,8 @@ def list_suspensions(
 ) -> PageOfRows[tuple[User, datetime]]:
     require_moderator(moderator)
     suspended_at = cast(User.suspended_at, DateTime(timezone=True)).label("suspension_time")
-    rows = session.execute(
-        select(User, suspended_at)
-        .where(
-            User.suspended_at.is_not(None),
-            filter_before_cursor(query.cursor, User.suspended_at, User.id),
-        )
-        .order_by(User.suspended_at.desc(), User.id.desc())
-        .limit(query.page_size + 1)
-    ).all()
+    statement = select(User, suspended_at).where(User.suspended_at.is_not(None))
+    rows = session.execute(select_page(statement, query, User.suspended_at, User.id)).all()
     return split_page(rows, query.page_size, lambda row: (row[1], row[0].id))
 
 
@@ -83,11 +75,7 @@ def list_audit_entries(
     session: Session, moderator: User, query: PageQuery
 ) -> PageOfRows[AuditEntry]:
     require_moderator(moderator)
-    entries = session.scalars(
-        select(AuditEntry)
-        .where(filter_before_cursor(query.cursor, AuditEntry.created_at, AuditEntry.id))
-        .order_by(AuditEntry.created_at.desc(), AuditEntry.id.desc())
-        .limit(query.page_size + 1)
-        .options(joinedload(AuditEntry.moderator), joinedload(AuditEntry.member))
-    ).all()
-    return split_page(entries, query.page_size, lambda entry: (entry.created_at, entry.id))
+    statement = select(AuditEntry).options(
+        joinedload(AuditEntry.moderator), joinedload(AuditEntry.member)
+    )
+    return load_page(session, statement, query, AuditEntry.created_at, AuditEntry.id)

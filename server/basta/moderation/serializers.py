@@ -1,5 +1,6 @@
 from basta.accounts.member_summary import serialize_member
-from basta.media.schemas import Photo, serialize_photo
+from basta.media.schemas import Photo
+from basta.media.serializers import serialize_photo
 from basta.moderation import schemas
 from basta.moderation.models import AuditEntry, Report, Snapshot, SnapshotPhoto
 

@@ -7,23 +7,18 @@ from sqlalchemy.orm import Session, joinedload
 
 from basta.accounts.models import User
 from basta.core.errors import NotFoundError
-from basta.core.pagination import PageOfRows, PageQuery, filter_before_cursor, split_page
+from basta.core.pagination import PageOfRows, PageQuery, load_page
 from basta.notifications.models import Notification
 from basta.notifications.schemas import NOTIFICATION_READ, UnreadNotificationCount
 
 
 def list_notifications(session: Session, user: User, query: PageQuery) -> PageOfRows[Notification]:
-    notifications = session.scalars(
+    statement = (
         select(Notification)
-        .where(
-            Notification.user_id == user.id,
-            filter_before_cursor(query.cursor, Notification.created_at, Notification.id),
-        )
-        .order_by(Notification.created_at.desc(), Notification.id.desc())
-        .limit(query.page_size + 1)
+        .where(Notification.user_id == user.id)
         .options(joinedload(Notification.actor))
-    ).all()
-    return split_page(notifications, query.page_size, lambda row: (row.created_at, row.id))
+    )
+    return load_page(session, statement, query, Notification.created_at, Notification.id)
 
 
 def count_unread_notifications(session: Session, user: User) -> int:

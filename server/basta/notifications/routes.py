@@ -6,11 +6,8 @@ from basta.accounts.authentication import get_current_user
 from basta.core.database import get_session
 from basta.core.pagination import PageQuery
 from basta.notifications import inbox
-from basta.notifications.schemas import (
-    NotificationPage,
-    UnreadNotificationCount,
-    serialize_notification,
-)
+from basta.notifications.schemas import NotificationPage, UnreadNotificationCount
+from basta.notifications.serializers import serialize_notification
 
 blueprint = APIBlueprint("notifications", __name__)
 

@@ -11,7 +11,8 @@ from basta.accounts.blocks import is_blocked_between
 from basta.accounts.models import User
 from basta.core.job_outbox import enqueue_job, job
 from basta.notifications.models import IS_MESSAGE_KIND, Notification, NotificationKind
-from basta.notifications.schemas import NOTIFICATION_NEW, serialize_notification
+from basta.notifications.schemas import NOTIFICATION_NEW
+from basta.notifications.serializers import serialize_notification
 
 
 def notify_member(

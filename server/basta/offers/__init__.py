@@ -1,0 +1,1 @@
+"""Price and swap offers, and the reservations that they make."""

@@ -9,7 +9,8 @@ from basta.core.realtime import ServerEvent
 from basta.notifications.models import NotificationKind
 from basta.notifications.service import notify_member
 from basta.offers.models import Offer
-from basta.offers.schemas import OfferResponse, serialize_offer
+from basta.offers.schemas import OfferResponse
+from basta.offers.serializers import serialize_offer
 
 OFFER_UPDATE = ServerEvent("offer:update", OfferResponse)
 

@@ -72,11 +72,10 @@ def _insert_offer(
     listings = [conversation.listing, *_get_buyer_listings(conversation, terms, locked_listings)]
     rules.check_listings_available(session, conversation, listings)
     rules.check_terms(conversation.listing, terms)
-    is_sent_by_buyer = sender.id == conversation.buyer_id
     offer = Offer(
         conversation=conversation,
         sender_id=sender.id,
-        recipient_id=conversation.seller_id if is_sent_by_buyer else conversation.buyer_id,
+        recipient_id=conversation.get_other_member_id(sender.id),
         client_id=terms.client_id,
         countered_offer_id=countered_offer_id,
         kind=terms.kind,

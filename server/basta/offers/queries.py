@@ -6,7 +6,7 @@ from sqlalchemy.orm import Session, joinedload, selectinload
 from basta.accounts.models import User
 from basta.chat.conversations import get_member_conversation
 from basta.core.errors import NotFoundError
-from basta.core.pagination import PageOfRows, PageQuery, filter_before_cursor, split_page
+from basta.core.pagination import PageOfRows, PageQuery, load_page
 from basta.offers.models import Offer, OfferItem, OfferStatus
 
 
@@ -41,16 +41,8 @@ def list_conversation_offers(
     session: Session, user: User, conversation_id: UUID, query: PageQuery
 ) -> PageOfRows[Offer]:
     conversation = get_member_conversation(session, user, conversation_id)
-    offers = session.scalars(
-        select_offers()
-        .where(
-            Offer.conversation_id == conversation.id,
-            filter_before_cursor(query.cursor, Offer.created_at, Offer.id),
-        )
-        .order_by(Offer.created_at.desc(), Offer.id.desc())
-        .limit(query.page_size + 1)
-    ).all()
-    return split_page(offers, query.page_size, lambda offer: (offer.created_at, offer.id))
+    statement = select_offers().where(Offer.conversation_id == conversation.id)
+    return load_page(session, statement, query, Offer.created_at, Offer.id)
 
 
 def is_listing_referenced(session: Session, listing_id: UUID) -> bool:

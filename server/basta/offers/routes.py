@@ -6,7 +6,8 @@ from basta.accounts.authentication import get_current_user
 from basta.core.database import get_session
 from basta.core.pagination import PageQuery
 from basta.offers import decisions, proposals, queries
-from basta.offers.schemas import OfferPage, OfferResponse, OfferTerms, serialize_offer
+from basta.offers.schemas import OfferPage, OfferResponse, OfferTerms
+from basta.offers.serializers import serialize_offer
 
 blueprint = APIBlueprint("offers", __name__)
 

@@ -30,13 +30,13 @@ class CountryExtent:
 
 @cache
 def get_country_currency(country_code: str) -> str:
-    """Returns the ISO 4217 code, preferring a country's own currency to a shared one."""
+    """Return the ISO 4217 code, preferring a country's own currency to a shared one."""
     currencies: list[str] = get_territory_currencies(country_code)
     return next((code for code in currencies if code.startswith(country_code)), currencies[0])
 
 
 def list_local_currencies(point: Point) -> list[str]:
-    """Returns the currency at `point`, those across nearby borders, then international ones."""
+    """Return the currency at `point`, those across nearby borders, then international ones."""
     places = [find_nearest_place(*point), *list_places_within(point, BORDER_DISTANCE_KM)]
     currencies = [get_country_currency(place.country_code) for place in places]
     return list(dict.fromkeys([*currencies, *INTERNATIONAL_CURRENCIES]))
@@ -48,7 +48,7 @@ def get_country_name(country_code: str, language: str) -> str:
 
 
 def infer_country_code(time_zone: str, region_code: str) -> str:
-    """Returns the country that a device is most likely in.
+    """Return the country that a device is most likely in.
 
     `time_zone` comes first: many phones in Arab countries have the region US or GB.
     """

@@ -32,13 +32,13 @@ class Place(NamedTuple):
 
 @cache
 def load_places() -> tuple[Place, ...]:
-    """Returns every place, sorted by latitude."""
+    """Return every place, sorted by latitude."""
     with gzip.open(GAZETTEER_PATH, "rt", encoding="utf-8", newline="") as file:
         return tuple(_parse_row(row) for row in csv.reader(file, dialect="excel-tab"))
 
 
 def find_nearest_place(lat: float, lng: float) -> Place:
-    """Scans north and south of `lat` until latitude alone rules out a nearer place."""
+    """Scan north and south of `lat` until latitude alone rules out a nearer place."""
     places = load_places()
     start_index = bisect_left(places, lat, key=attrgetter("lat"))
     nearest_place, nearest_km = places[0], math.inf
@@ -54,7 +54,7 @@ def find_nearest_place(lat: float, lng: float) -> Place:
 
 
 def list_places_within(origin: Point, radius_km: float) -> list[Place]:
-    """Returns the places within `radius_km` of `origin`, nearest first."""
+    """Return the places within `radius_km` of `origin`, nearest first."""
     places = load_places()
     radius_degrees = math.degrees(radius_km / EARTH_RADIUS_KM)
     start_index = bisect_left(places, origin.lat - radius_degrees, key=attrgetter("lat"))

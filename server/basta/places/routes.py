@@ -11,11 +11,9 @@ from basta.places.schemas import (
     PlaceList,
     PlaceSearchQuery,
     PointQuery,
-    serialize_country,
-    serialize_currency,
-    serialize_place,
 )
 from basta.places.search import search_places
+from basta.places.serializers import serialize_country, serialize_currency, serialize_place
 
 blueprint = APIBlueprint("places", __name__)
 

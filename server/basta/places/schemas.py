@@ -1,12 +1,9 @@
-from babel.numbers import get_currency_name
 from pydantic import Field
 
 from basta.core.fields import Latitude, Longitude, SingleLineText
 from basta.core.geo import Point
 from basta.core.pagination import Page
 from basta.core.schemas import ResponseSchema, Schema
-from basta.places import gazetteer
-from basta.places.countries import CountryExtent, get_country_name
 
 
 class PlaceSearchQuery(Schema):
@@ -60,32 +57,3 @@ class Currency(ResponseSchema):
 
 class CurrencyList(Page[Currency]):
     pass
-
-
-def serialize_currency(code: str) -> Currency:
-    return Currency(
-        code=code,
-        name=get_currency_name(code, locale="en"),
-        name_ar=get_currency_name(code, locale="ar"),
-    )
-
-
-def serialize_place(place: gazetteer.Place) -> Place:
-    return Place(
-        name=place.name,
-        name_ar=place.name_ar,
-        country_code=place.country_code,
-        country_name=get_country_name(place.country_code, "en"),
-        country_name_ar=get_country_name(place.country_code, "ar"),
-        lat=place.lat,
-        lng=place.lng,
-    )
-
-
-def serialize_country(extent: CountryExtent) -> Country:
-    return Country(
-        lat=extent.center.lat,
-        lng=extent.center.lng,
-        span_km=extent.span_km,
-        largest_place=serialize_place(extent.largest_place),
-    )

@@ -41,7 +41,7 @@ class IndexEntry(NamedTuple):
 
 
 def search_places(text: str, origin: Point | None = None) -> list[Place]:
-    """Returns the best matches for `text`, which may be an incomplete name."""
+    """Return the best matches for `text`, which may be an incomplete name."""
     words = _split_words(text)
     if not words:
         return []
@@ -61,7 +61,7 @@ def search_places(text: str, origin: Point | None = None) -> list[Place]:
 
 @cache
 def load_search_index() -> tuple[IndexEntry, ...]:
-    """Returns the entries of every place, sorted by key. The first call takes about a second."""
+    """Return the entries of every place, sorted by key. The first call takes about a second."""
     entries = (entry for place in load_places() for entry in _build_entries(place))
     return tuple(sorted(entries, key=attrgetter("key")))
 
@@ -77,7 +77,7 @@ def _build_entries(place: Place) -> Iterator[IndexEntry]:
 
 
 def _split_words(text: str) -> list[str]:
-    """Drops articles and doubled letters, so that "Abdali" equals "Al Abdalli"."""
+    """Drop articles and doubled letters, so that "Abdali" equals "Al Abdalli"."""
     tokens = tokenize_text(text)
     # The last token stays even if it spells an article: it may be the start of a longer word.
     words = [token for token in tokens[:-1] if token not in LATIN_ARTICLES] + tokens[-1:]
@@ -95,7 +95,7 @@ def _match_prefix(words: list[str]) -> Iterator[tuple[Place, float]]:
 
 
 def _match_word_ranges(words: list[str]) -> Iterator[tuple[Place, float]]:
-    """Finds whole names inside a longer text, such as "Jabal Amman" or "Tripoli, Lebanon"."""
+    """Find whole names inside a longer text, such as "Jabal Amman" or "Tripoli, Lebanon"."""
     text_key = "".join(words)
     for start_index in range(len(words)):
         for end_index in range(start_index + 1, len(words) + 1):

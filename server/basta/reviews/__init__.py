@@ -1,0 +1,1 @@
+"""Deals, reviews and member profiles."""

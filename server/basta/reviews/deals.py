@@ -16,7 +16,8 @@ from basta.notifications.service import notify_member
 from basta.offers.models import Offer
 from basta.offers.queries import filter_by_listings, filter_by_member
 from basta.reviews.models import Deal, DealStatus
-from basta.reviews.schemas import DealResponse, serialize_deal
+from basta.reviews.schemas import DealResponse
+from basta.reviews.serializers import serialize_deal
 
 DEAL_UPDATE = ServerEvent("deal:update", DealResponse)
 

@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session, contains_eager
 from basta.accounts.blocks import exclude_blocked
 from basta.accounts.models import User
 from basta.core.errors import ApiError
-from basta.core.pagination import PageOfRows, PageQuery, filter_before_cursor, split_page
+from basta.core.pagination import PageOfRows, PageQuery, load_page
 from basta.listings.models import Listing
 from basta.listings.schemas import CARD_LOADER_OPTIONS
 from basta.reviews.models import Deal, Review
@@ -31,48 +31,39 @@ def get_visible_member(session: Session, viewer: User, member_id: UUID) -> User:
 
 def count_completed_deals(session: Session, member: User) -> int:
     is_member = (Deal.seller_id == member.id) | (Deal.buyer_id == member.id)
-    query = select(func.count()).where(is_member, Deal.status == "confirmed")
-    return session.execute(query).scalar_one()
+    return session.scalars(select(func.count()).where(is_member, Deal.status == "confirmed")).one()
 
 
 def count_active_listings(session: Session, member: User) -> int:
-    query = select(func.count()).where(Listing.owner_id == member.id, Listing.status == "active")
-    return session.execute(query).scalar_one()
+    return session.scalars(
+        select(func.count()).where(Listing.owner_id == member.id, Listing.status == "active")
+    ).one()
 
 
 def list_active_listings(
     session: Session, viewer: User, member_id: UUID, query: PageQuery
 ) -> PageOfRows[Listing]:
     member = get_visible_member(session, viewer, member_id)
-    listings = session.scalars(
+    statement = (
         select(Listing)
+        .where(Listing.owner_id == member.id, Listing.status == "active")
         .options(*CARD_LOADER_OPTIONS)
-        .where(
-            Listing.owner_id == member.id,
-            Listing.status == "active",
-            filter_before_cursor(query.cursor, Listing.created_at, Listing.id),
-        )
-        .order_by(Listing.created_at.desc(), Listing.id.desc())
-        .limit(query.page_size + 1)
-    ).all()
-    return split_page(listings, query.page_size, lambda listing: (listing.created_at, listing.id))
+    )
+    return load_page(session, statement, query, Listing.created_at, Listing.id)
 
 
 def list_received_reviews(
     session: Session, viewer: User, member_id: UUID, query: PageQuery
 ) -> PageOfRows[Review]:
     member = get_visible_member(session, viewer, member_id)
-    reviews = session.scalars(
+    statement = (
         select(Review)
         .join(Review.author)
-        .options(contains_eager(Review.author))
         .where(
             Review.subject_id == member.id,
             User.suspended_at.is_(None),
             exclude_blocked(Review.author_id, viewer.id),
-            filter_before_cursor(query.cursor, Review.created_at, Review.id),
         )
-        .order_by(Review.created_at.desc(), Review.id.desc())
-        .limit(query.page_size + 1)
-    ).all()
-    return split_page(reviews, query.page_size, lambda review: (review.created_at, review.id))
+        .options(contains_eager(Review.author))
+    )
+    return load_page(session, statement, query, Review.created_at, Review.id)

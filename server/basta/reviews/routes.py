@@ -5,7 +5,8 @@ from apiflask import APIBlueprint
 from basta.accounts.authentication import get_current_user
 from basta.core.database import get_session
 from basta.core.pagination import PageQuery
-from basta.listings.schemas import ListingPage, serialize_card
+from basta.listings.schemas import ListingPage
+from basta.listings.serializers import serialize_card
 from basta.reviews import deals, profiles, service
 from basta.reviews.schemas import (
     ConversationDeal,
@@ -13,10 +14,8 @@ from basta.reviews.schemas import (
     MemberProfile,
     NewReview,
     ReviewPage,
-    serialize_deal,
-    serialize_profile,
-    serialize_review,
 )
+from basta.reviews.serializers import serialize_deal, serialize_profile, serialize_review
 
 blueprint = APIBlueprint("reviews", __name__)
 

@@ -1,0 +1,1 @@
+"""Saved Browse filters, and the alerts for listings that fit them."""

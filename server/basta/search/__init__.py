@@ -1,0 +1,1 @@
+"""Text search terms, word forms and synonyms in Arabic and English."""
