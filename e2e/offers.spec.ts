@@ -45,7 +45,7 @@ test('a swap goes from a match to two reviews, in English and Arabic', async ({
   });
 
   await test.step('Nour counters with cash on top', async () => {
-    await arabic.getByRole('button', { name: /Omar.*دراجة هوائية/ }).click();
+    await arabic.getByRole('button', { name: /Omar.*غير مقروءة/ }).click();
     await getButton(arabic, 'عرض بديل').click();
     await arabic.getByRole('radio', { name: 'آخذ الفرق' }).click();
     await arabic.getByRole('textbox', { name: 'المبلغ الذي تأخذه' }).fill('٢٥');

@@ -153,7 +153,7 @@ test('deal confirmation', async ({ trade, openApp, t, capture }) => {
 test('member profile', { tag: '@main' }, async ({ openApp, t, capture }) => {
   const { account } = await signInDemoMember('layla');
   const page = await openApp(`/members/${account.id}`, { member: await signInDemoMember('omar') });
-  await expect(page.getByText('Nikkormat film camera')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Nikkormat film camera' })).toBeVisible();
   await capture(page, 'members-listings');
 
   await page.getByRole('radio', { name: t('members:sections.reviews') }).click();

@@ -11,8 +11,8 @@ export const offers = {
     price: 'Your price',
     suggestions: 'Suggested prices',
     items: {
-      buyer: 'You give · {{selectedCount}} of up to {{maxCount}}',
-      seller: 'You get · {{selectedCount}} of up to {{maxCount}}',
+      buyer: 'You give ({{selectedCount}} of up to {{maxCount}})',
+      seller: 'You get ({{selectedCount}} of up to {{maxCount}})',
     },
     itemsRequired: 'Choose at least one item.',
     cash: {

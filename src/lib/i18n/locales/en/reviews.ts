@@ -11,7 +11,7 @@ export const reviews = {
   },
   complete: {
     title: 'Your turn to finish the swap',
-    message: 'Once you have handed over your side, mark it completed.',
+    message: 'Mark your side completed after the handover.',
   },
   confirm: {
     title: 'Did you get {{title}} from {{name}}?',
