@@ -84,3 +84,16 @@ test("a row's menu opens the editor", async () => {
 
   expect(router.push).toHaveBeenCalledWith('/listings/listing-1/edit');
 });
+
+test('making a listing available warns about its accepted offer first', async () => {
+  renderListings([{ ...chair, status: 'reserved' }]);
+  apiMock.onPatch('/listings/listing-1').reply(200, chair);
+  fireEvent.press(screen.getByRole('radio', { name: 'Reserved' }));
+  await pressButton('Make available');
+  expect(screen.getByText(/that deal is cancelled/)).toBeVisible();
+  expect(apiMock.history.patch).toEqual([]);
+
+  await pressButton('Yes, make it available');
+
+  await waitFor(() => expect(apiMock.history.patch[0]?.data).toBe('{"status":"active"}'));
+});

@@ -85,6 +85,17 @@ export function OwnerActionSheets({
         </Sheet>
       ))}
       <ConfirmSheet
+        isOpen={openSheet === 'active'}
+        onClose={closeSheet}
+        title={t('statusSheet.active.title')}
+        message={t('statusSheet.active.message')}
+        confirmLabel={t('statusSheet.active.confirm')}
+        onConfirm={() => {
+          closeSheet();
+          changeStatus({ listingId: listing.id, status: 'active' });
+        }}
+      />
+      <ConfirmSheet
         isOpen={openSheet === 'delete'}
         onClose={closeDeleteSheet}
         title={t('deleteSheet.title')}

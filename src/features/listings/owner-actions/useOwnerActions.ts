@@ -13,7 +13,7 @@ export type OwnerAction = OwnerStatus | 'menu' | 'delete';
 export interface OwnerActions {
   /** The listing of the open or last open sheet. */
   listing: ActionListing | null;
-  openSheet: Exclude<OwnerAction, 'active'> | null;
+  openSheet: OwnerAction | null;
   /** Opens the action's sheet, or applies an action that needs none. Its identity is stable. */
   startAction: (action: OwnerAction, listing: ActionListing) => void;
   changeStatus: (change: StatusChange) => void;
@@ -28,8 +28,8 @@ export function useOwnerActions(): OwnerActions {
 
   const startAction = useCallback<OwnerActions['startAction']>(
     (action, actionListing) => {
-      // Both can be undone, and have no member to name.
-      if (action === 'active' || (action === 'reserved' && actionListing.conversationCount === 0)) {
+      // This can be undone, and has no member to name.
+      if (action === 'reserved' && actionListing.conversationCount === 0) {
         changeStatus({ listingId: actionListing.id, status: action });
         return;
       }

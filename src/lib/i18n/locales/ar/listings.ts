@@ -62,6 +62,11 @@ export const listings = {
   },
   actions: { active: 'إلغاء الحجز', reserved: 'حجز الغرض', completed: 'إتمام الصفقة' },
   statusSheet: {
+    active: {
+      title: 'هل تريد إلغاء الحجز؟',
+      message: 'سيعود الغرض إلى التصفّح. وإن كان ضمن عرض مقبول فستُلغى الصفقة.',
+      confirm: 'نعم، ألغِ الحجز',
+    },
     reserved: {
       title: 'هل تريد حجز هذا الغرض؟',
       message: 'لن يظهر في التصفّح حتى تلغي الحجز.',

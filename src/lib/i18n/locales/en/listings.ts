@@ -67,6 +67,11 @@ export const listings = {
     completed: 'Mark completed',
   },
   statusSheet: {
+    active: {
+      title: 'Make this item available?',
+      message: 'It goes back in Browse. If it is in an accepted offer, that deal is cancelled.',
+      confirm: 'Yes, make it available',
+    },
     reserved: {
       title: 'Reserve this item?',
       message: "It's hidden from Browse until you make it available again.",

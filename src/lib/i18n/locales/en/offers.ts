@@ -72,8 +72,8 @@ export const offers = {
   cancel: {
     title: 'Cancel this deal?',
     messages: {
-      price: 'The item goes back on Browse, and the other member is told.',
-      swap: 'All the items go back on Browse, and the other member is told.',
+      price: 'The item goes back in Browse, and the other member is told.',
+      swap: 'All the items go back in Browse, and the other member is told.',
     },
     confirm: 'Yes, cancel the deal',
   },
