@@ -7,6 +7,8 @@ worker_connections = 10_000
 # Requests in progress get this many seconds after SIGTERM. Apps then reconnect their sockets.
 graceful_timeout = 10
 keepalive = 75
+# Unused, and its default path collides between two servers on one machine.
+control_socket_disable = True
 
 
 def post_worker_init(_worker: object) -> None:

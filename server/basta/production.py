@@ -16,7 +16,8 @@ def load_settings() -> ProductionSettings:
         problems = [
             f"{str(detail['loc'][0]).upper()}: {detail['msg']}" for detail in error.errors()
         ]
-        raise SystemExit("\n".join(["Invalid settings:", *problems])) from None
+        # After SystemExit gunicorn would start another worker forever; after an error it stops.
+        raise RuntimeError("\n".join(["Invalid settings:", *problems])) from None
 
 
 configure_json_logging()

@@ -1,11 +1,15 @@
 import json
 import signal
+import subprocess
+import sys
 from concurrent.futures import ThreadPoolExecutor
 
 import psycopg
 import pytest
 
 from dev.api_client import HttpClient
+from dev.databases import SERVER_DIRECTORY
+from dev.network import find_free_port
 from dev.polling import wait_until
 from tests.cluster.members import build_message
 
@@ -90,3 +94,16 @@ def test_logs_hold_no_address_or_message_text(cluster, seller, buyer, conversati
     logs = "".join(process.log_path.read_text() for process in cluster.processes)
 
     assert [text for text in (seller.email, buyer.email, "private text") if text in logs] == []
+
+
+def test_gunicorn_stops_when_a_setting_is_missing(cluster):
+    result = subprocess.run(
+        [sys.executable, "-m", "gunicorn", "--bind", f"127.0.0.1:{find_free_port()}"],
+        cwd=SERVER_DIRECTORY,
+        env=cluster.environment | {"SECRET_KEY": ""},
+        capture_output=True,
+        text=True,
+        timeout=60,
+    )
+
+    assert (result.returncode != 0, "SECRET_KEY: Field required" in result.stderr) == (True, True)
