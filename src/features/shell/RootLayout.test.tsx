@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, renderRouter, screen, userEvent, waitFor } from 'expo-router/testing-library';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
 
 import { queryClient } from '@/api/queryClient';
 import { expireSession, signOut } from '@/features/session/session';
@@ -15,18 +16,21 @@ jest.unmock('expo-router');
 // With a cold cache, the first test transforms every screen of the app.
 jest.setTimeout(180_000);
 
+type LaunchedApp = ReturnType<typeof renderRouter>;
+
 /** Launches the real routes at `initialUrl`, with a server that never answers. */
-async function launchAt(initialUrl: string, account: Account | null): Promise<void> {
+async function launchAt(initialUrl: string, account: Account | null): Promise<LaunchedApp> {
   const services = createMockServices();
   useSessionStore.setState({ account, isExpired: false });
   if (account) await services.tokenStore.setTokens({ accessToken: 'a', refreshToken: 'r' });
   apiMock.onAny().reply(() => new Promise(() => undefined));
 
-  renderRouter('./src/app', {
+  const app = renderRouter('./src/app', {
     initialUrl,
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
   });
   await act(async () => undefined);
+  return app;
 }
 
 function findSelectedTab(name: string): Promise<unknown> {
@@ -39,15 +43,15 @@ afterEach(async () => {
 });
 
 it('opens Welcome for a guest who follows a link to a member screen', async () => {
-  await launchAt('/notifications', null);
+  const app = await launchAt('/notifications', null);
 
-  await waitFor(() => expect(screen).toHavePathname('/welcome'));
+  await waitFor(() => expect(app.getPathname()).toBe('/welcome'));
 });
 
 it('opens Set location for a member without a location', async () => {
-  await launchAt('/', createAccount({ homeLat: null, homeLng: null }));
+  const app = await launchAt('/', createAccount({ homeLat: null, homeLng: null }));
 
-  await waitFor(() => expect(screen).toHavePathname('/set-location'));
+  await waitFor(() => expect(app.getPathname()).toBe('/set-location'));
 });
 
 it('goes back to Browse from a screen that a link opened', async () => {
@@ -71,10 +75,10 @@ it.each([
   ['a sign-out', signOut, '/welcome'],
   ['an expired session', expireSession, '/sign-in'],
 ])('leaves the member screens after %s', async (_, endSession, expectedPathname) => {
-  await launchAt('/profile', createAccount());
+  const app = await launchAt('/profile', createAccount());
   await findSelectedTab('Profile');
 
   await act(endSession);
 
-  await waitFor(() => expect(screen).toHavePathname(expectedPathname));
+  await waitFor(() => expect(app.getPathname()).toBe(expectedPathname));
 });
