@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { signInMember } from './support/api';
-import { getBubble, sendMessages } from './support/chat';
+import { signInMember, uploadImage } from './support/api';
+import { getBubble, getStoredMessages, sendMessages } from './support/chat';
 import { expect, test } from './support/chatTest';
 import { waitForMail } from './support/mail';
 import { createReport, grantModeratorRole } from './support/moderation';
@@ -61,6 +61,29 @@ test('a suspended member is signed out and e-mailed, until the suspension is lif
   await expect(moderatorPage.getByText('Suspension lifted')).toBeVisible();
 
   expect((await signInMember(seller.email, seller.password)).account.id).toBe(seller.account.id);
+});
+
+test('a moderator loads a private photo once it is reported', async ({
+  seller,
+  buyer,
+  conversationId,
+  createMember,
+  createPage,
+}) => {
+  const photoUrl = await uploadImage(buyer, 'message');
+  await sendMessages(buyer, conversationId, [{ kind: 'photo', photoUrl }]);
+  const [message] = await getStoredMessages(seller, conversationId);
+  if (!message) throw new Error('The photo message was not stored.');
+  const report = { targetType: 'message', targetId: message.id, reason: 'offensive' } as const;
+  const reportPath = await createReport(seller, report);
+  const page = await createPage({ member: await grantModeratorRole(await createMember()) });
+
+  const [response] = await Promise.all([
+    page.waitForResponse(new RegExp(`${reportPath}/photos/`)),
+    page.goto(reportPath),
+  ]);
+
+  expect(response.status()).toBe(200);
 });
 
 test('a member without the role cannot open the reports', async ({ buyer, openApp }) => {

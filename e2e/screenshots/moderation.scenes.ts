@@ -20,7 +20,7 @@ test('moderation', async ({ createMember, openApp, language, t, capture }) => {
   });
   const moderator = await grantModeratorRole(await createMember({ displayName: 'Hala' }));
   const page = await openApp('/moderation', { member: moderator });
-  await expect(page.getByText(title).first()).toBeVisible();
+  await expect(page.getByRole('button', { name: title }).first()).toBeVisible();
   await capture(page, 'moderation-queue');
 
   await page.goto(reportPath);
@@ -31,7 +31,7 @@ test('moderation', async ({ createMember, openApp, language, t, capture }) => {
   await moderator.api.post(`${reportPath}/suspend-member`);
   await page.goto('/moderation');
   await page.getByRole('radio', { name: t('moderation:sections.suspended') }).click();
-  await expect(page.getByText(name, { exact: true }).first()).toBeVisible();
+  await expect(page.getByText(t('moderation:actions.lift.label')).first()).toBeVisible();
   await capture(page, 'moderation-suspended');
 
   await page.getByRole('radio', { name: t('moderation:sections.log') }).click();

@@ -11,7 +11,7 @@ import { flattenPages } from '@/features/listings/queries';
 
 import { moderationKeys } from './queryKeys';
 
-// Reports hold private messages, so they are never stored on the device. Several moderators share
+// Reports hold private messages, so these queries are not persisted. Several moderators share
 // the queue, so it is never taken to be fresh.
 const sharedOptions = { staleTime: 0, meta: { persist: false } };
 

@@ -33,9 +33,9 @@ export function NotificationBanner({
     <Animated.View
       entering={FadeInUp}
       exiting={FadeOutUp}
-      style={{ position: 'absolute', top: insets.top + 4, left: 12, right: 12 }}
+      style={{ position: 'absolute', top: insets.top, left: 8, right: 8 }}
     >
-      <View className="flex-row items-center rounded-card border border-border-strong bg-surface-raised pe-1">
+      <View className="flex-row items-center rounded-card bg-primary pe-1">
         <Pressable
           role="button"
           onPress={() => onPress()}
@@ -43,10 +43,10 @@ export function NotificationBanner({
         >
           <IconTile {...getKindAppearance(kind)} />
           <View className="flex-1">
-            <Text weight="bold" numberOfLines={1}>
+            <Text weight="bold" color="on-primary" numberOfLines={1}>
               {title}
             </Text>
-            <Text variant="secondary" numberOfLines={2}>
+            <Text variant="secondary" color="on-primary" numberOfLines={2}>
               {body}
             </Text>
           </View>
@@ -56,7 +56,7 @@ export function NotificationBanner({
           label={t('dismiss')}
           variant="plain"
           size="small"
-          color="foreground-muted"
+          color="on-primary"
           onPress={onClose}
         />
       </View>
