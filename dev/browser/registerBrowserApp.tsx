@@ -7,8 +7,9 @@ import { createApp } from '@/App';
 import { registerRootComponent } from 'expo';
 import { View } from 'react-native';
 
+import { applyFontScale } from './applyFontScale';
 import { shareThemeWithModals } from './shareThemeWithModals';
-import { API_URL_STORAGE_KEY } from './storageKeys';
+import { API_URL_STORAGE_KEY, FONT_SCALE_STORAGE_KEY } from './storageKeys';
 import { browserLayoutDirection } from '../fakes/browserLayoutDirection';
 import { openBrowserPhotoStore } from '../fakes/browserPhotoStore';
 import { browserTokenStore } from '../fakes/browserTokenStore';
@@ -21,6 +22,7 @@ export async function registerBrowserApp(): Promise<void> {
   const direction = browserLayoutDirection.getDirection();
   document.documentElement.dir = direction;
   shareThemeWithModals();
+  applyFontScale(Number(localStorage.getItem(FONT_SCALE_STORAGE_KEY) ?? 1));
 
   const { push, controls } = createFakePushService();
   window.fakePush = controls;

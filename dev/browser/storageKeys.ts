@@ -2,3 +2,5 @@
 export const API_URL_STORAGE_KEY = 'basta.dev.apiUrl';
 export const DIRECTION_STORAGE_KEY = 'basta.dev.direction';
 export const TOKENS_STORAGE_KEY = 'basta.dev.tokens';
+/** The system's text size setting, such as 2 for 200%. */
+export const FONT_SCALE_STORAGE_KEY = 'basta.dev.fontScale';

@@ -19,5 +19,10 @@ export default defineConfig<SceneOptions>(createConfig({ hasDemoData: true }), {
       grep: /@main/,
       use: { language, viewport: SMALL_VIEWPORT, safeAreaInsets: { top: 20, bottom: 0 } },
     })),
+    ...(['en', 'ar'] as const).map((language) => ({
+      name: `${language}-large-text`,
+      grep: /@main/,
+      use: { language, fontScale: 2 },
+    })),
   ],
 });

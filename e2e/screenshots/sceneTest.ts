@@ -14,6 +14,7 @@ import { test as base, expect } from '../support/test';
 
 export interface SceneOptions {
   language: Language;
+  fontScale: number;
   safeAreaInsets: { top: number; bottom: number };
 }
 
@@ -27,6 +28,7 @@ interface SceneFixtures {
 /** All variants share the demo data. A scene that changes data creates members of its own. */
 export const test = base.extend<SceneOptions & SceneFixtures>({
   language: ['en', { option: true }],
+  fontScale: [1, { option: true }],
   safeAreaInsets: [{ top: 47, bottom: 34 }, { option: true }],
 
   t: async ({ language }, provide) => {
@@ -34,9 +36,9 @@ export const test = base.extend<SceneOptions & SceneFixtures>({
     await provide(await i18n.changeLanguage(language));
   },
 
-  createPage: ({ createPage, language, safeAreaInsets }, provide) =>
+  createPage: ({ createPage, language, fontScale, safeAreaInsets }, provide) =>
     provide(async (options?: DeviceOptions) => {
-      const page = await createPage({ language, ...options });
+      const page = await createPage({ language, fontScale, ...options });
       const session = await page.context().newCDPSession(page);
       await session.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
       return page;

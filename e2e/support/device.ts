@@ -8,6 +8,7 @@ import { API_URL, PREVIEW_URL } from './environment';
 import {
   API_URL_STORAGE_KEY,
   DIRECTION_STORAGE_KEY,
+  FONT_SCALE_STORAGE_KEY,
   TOKENS_STORAGE_KEY,
 } from '../../dev/browser/storageKeys';
 
@@ -18,29 +19,31 @@ export interface DeviceOptions {
   language?: Language;
   /** The position of the device. Without one, the location permission is denied. */
   position?: Coordinates;
+  /** The system's text size setting, such as 2 for 200%. */
+  fontScale?: number;
 }
 
 /** Returns a blank page in a browser context of its own, which stands for one phone. */
-export async function createDevice(
-  browser: Browser,
-  { member, language, position }: DeviceOptions,
-): Promise<Page> {
+export async function createDevice(browser: Browser, options: DeviceOptions): Promise<Page> {
+  const { language, position } = options;
   const context = await browser.newContext({
     locale: language ?? 'en',
     permissions: position ? ['geolocation'] : [],
     geolocation: position && { latitude: position.lat, longitude: position.lng },
-    storageState: createStorageState(member, language),
+    storageState: createStorageState(options),
   });
   return context.newPage();
 }
 
-function createStorageState(
-  member: Member | undefined,
-  language: Language | undefined,
-): BrowserContextOptions['storageState'] {
+function createStorageState({
+  member,
+  language,
+  fontScale = 1,
+}: DeviceOptions): BrowserContextOptions['storageState'] {
   const localStorage = [
     { name: API_URL_STORAGE_KEY, value: API_URL },
     { name: DIRECTION_STORAGE_KEY, value: language === 'ar' ? 'rtl' : 'ltr' },
+    { name: FONT_SCALE_STORAGE_KEY, value: String(fontScale) },
   ];
   if (member) {
     const state = { account: member.account, isExpired: false, dataOwnerId: member.account.id };
