@@ -22,8 +22,8 @@ declare module '@tanstack/react-query' {
 /** Increase this when a cached response changes shape, so that older caches are discarded. */
 const CACHE_VERSION = '1';
 const MAX_CACHE_AGE_MS = 30 * 24 * 60 * 60 * 1000;
-/** The cache is one AsyncStorage value, and Android cannot read a value above 2 MB. */
-const MAX_QUERY_COUNT = 100;
+/** Android cannot read an AsyncStorage value above 2 MB, and an Arabic letter takes 2 bytes. */
+const MAX_CACHE_LENGTH = 900_000;
 
 export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
   persister: createAsyncStoragePersister({
@@ -40,11 +40,19 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
   },
 };
 
+/** Keeps the most recently updated queries that fit in `MAX_CACHE_LENGTH` characters. */
 function serializeCache(client: PersistedClient): string {
-  const queries = [...client.clientState.queries]
+  const newestFirst = [...client.clientState.queries]
     .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
-    .slice(0, MAX_QUERY_COUNT)
     .map(toStoredQuery);
+
+  const queries: DehydratedQuery[] = [];
+  let totalLength = 0;
+  for (const query of newestFirst) {
+    totalLength += JSON.stringify(query).length;
+    if (totalLength > MAX_CACHE_LENGTH) break;
+    queries.push(query);
+  }
   return JSON.stringify({ ...client, clientState: { ...client.clientState, queries } });
 }
 
