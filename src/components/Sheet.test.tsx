@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, DeviceEventEmitter, ScrollView } from 'react-native';
 
 import { renderWithProviders } from '@/testing/renderWithProviders';
 
@@ -25,4 +25,27 @@ test('a sheet that its parent closes does not call onClose', () => {
 
   expect(screen.queryByText('Filters')).toBeNull();
   expect(onClose).not.toHaveBeenCalled();
+});
+
+describe('with the keyboard open', () => {
+  const scrollToEnd = jest.mocked(ScrollView.prototype.scrollToEnd);
+
+  beforeEach(() => {
+    renderWithProviders(<Sheet isOpen onClose={jest.fn()} title="Filters" />);
+    DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } });
+  });
+
+  afterEach(() => DeviceEventEmitter.emit('keyboardDidHide'));
+
+  test('the sheet scrolls to its field and button', () => {
+    expect(scrollToEnd).toHaveBeenCalledTimes(1);
+  });
+
+  test('the sheet scrolls again when it has shrunk', () => {
+    scrollToEnd.mockClear();
+
+    fireEvent(screen.getByText('Filters'), 'layout');
+
+    expect(scrollToEnd).toHaveBeenCalledTimes(1);
+  });
 });

@@ -116,8 +116,17 @@ function SheetContent({
     return () => subscription.remove();
   }, []);
 
+  // On Android a tall sheet shrinks only after the keyboard has opened.
+  const handleLayout = (): void => {
+    if (Keyboard.isVisible()) scrollRef.current?.scrollToEnd({ animated: false });
+  };
+
   return (
-    <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+    <BottomSheetScrollView
+      ref={scrollRef}
+      keyboardShouldPersistTaps="handled"
+      onLayout={handleLayout}
+    >
       <View
         role="dialog"
         aria-modal
