@@ -106,7 +106,8 @@ export default {
     [
       'react-native-maps',
       {
-        androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_API_KEY,
+        // The Android SDK crashes without a key. With an invalid one, it only draws no tiles.
+        androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_API_KEY || 'unset',
         iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_API_KEY,
       },
     ],

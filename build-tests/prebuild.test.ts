@@ -97,3 +97,7 @@ it.each([
   expect(readOutput('with keys', filePath)).toContain(expectedText);
   expect(readOutput('without keys', filePath)).not.toContain(expectedText);
 });
+
+it('declares a Maps key on Android even without one, so that a map does not crash the app', () => {
+  expect(readOutput('without keys', ANDROID_MANIFEST)).toContain('com.google.android.geo.API_KEY');
+});
