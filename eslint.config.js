@@ -74,6 +74,11 @@ module.exports = defineConfig([
             restrictLayer('app', ['adapters']),
             restrictLayer('features', ['app', 'adapters']),
             restrictLayer('components', ['app', 'adapters', 'features']),
+            {
+              target: './src/components',
+              from: './src/api',
+              except: ['./errors.ts', './mediaUrl.ts', './types.ts'],
+            },
             restrictLayer('api', ['app', 'adapters', 'features', 'components']),
             restrictLayer('services', ['app', 'adapters', 'features', 'components', 'api']),
             restrictLayer('adapters', ['app', 'features', 'components', 'api']),

@@ -31,11 +31,6 @@ export function getApiUrl(): string {
   return options.apiUrl;
 }
 
-/** Converts a `/media/…` path of the server to an absolute URL. Other URIs are unchanged. */
-export function resolveMediaUrl(url: string): string {
-  return url.startsWith('/') ? `${getApiUrl()}${url}` : url;
-}
-
 export function createBearerHeaders(token: string): Record<string, string> {
   return { Authorization: `Bearer ${token}` };
 }

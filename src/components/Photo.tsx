@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { resolveMediaUrl } from '@/api/client';
+import { resolveMediaUrl } from '@/api/mediaUrl';
 
 const FADE_DURATION_MS = 180;
 

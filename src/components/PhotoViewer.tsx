@@ -9,7 +9,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fitContainer, Gallery } from 'react-native-zoom-toolkit';
 
-import { resolveMediaUrl } from '@/api/client';
+import { resolveMediaUrl } from '@/api/mediaUrl';
 import { useTheme } from '@/lib/theme';
 
 import { IconButton } from './IconButton';
