@@ -8,7 +8,7 @@ export async function fillFields(valuesByLabel: Record<string, string>): Promise
 }
 
 /** Presses the button named `name`. Of several, it presses the last, which is in the open sheet. */
-export async function pressButton(name: string): Promise<void> {
+export async function pressButton(name: string | RegExp): Promise<void> {
   const [lastButton] = screen.getAllByRole('button', { name }).reverse();
   await act(async () => lastButton && fireEvent.press(lastButton));
 }
