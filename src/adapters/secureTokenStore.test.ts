@@ -34,3 +34,19 @@ it('keeps the tokens readable while the phone is locked', async () => {
     keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
   });
 });
+
+it('keeps the token to revoke when the tokens are cleared', async () => {
+  await secureTokenStore.setTokenToRevoke('refresh');
+
+  await secureTokenStore.clearTokens();
+
+  expect(await secureTokenStore.getTokenToRevoke()).toBe('refresh');
+});
+
+it('erases the token to revoke when it is set to null', async () => {
+  await secureTokenStore.setTokenToRevoke('refresh');
+
+  await secureTokenStore.setTokenToRevoke(null);
+
+  expect(await secureTokenStore.getTokenToRevoke()).toBeNull();
+});

@@ -50,3 +50,11 @@ export async function clearTokens(): Promise<void> {
   useTokenState.setState({ tokens: null, sessionNumber: getSessionNumber() + 1 });
   await tokenStore.clearTokens();
 }
+
+export function getTokenToRevoke(): Promise<string | null> {
+  return tokenStore.getTokenToRevoke();
+}
+
+export function setTokenToRevoke(refreshToken: string | null): Promise<void> {
+  return tokenStore.setTokenToRevoke(refreshToken);
+}

@@ -12,6 +12,7 @@ function MockMapView(props: MapViewProps): ReactElement {
 
 function createMemoryTokenStore(): TokenStore {
   let storedTokens: Tokens | null = null;
+  let tokenToRevoke: string | null = null;
   return {
     getTokens: async () => storedTokens,
     setTokens: async (tokens) => {
@@ -19,6 +20,10 @@ function createMemoryTokenStore(): TokenStore {
     },
     clearTokens: async () => {
       storedTokens = null;
+    },
+    getTokenToRevoke: async () => tokenToRevoke,
+    setTokenToRevoke: async (refreshToken) => {
+      tokenToRevoke = refreshToken;
     },
   };
 }

@@ -9,7 +9,6 @@ from basta.notifications import models
 
 class Notification(ResponseSchema):
     id: UUID
-    user_id: UUID
     kind: models.NotificationKind
     target_id: UUID | None
     title: str

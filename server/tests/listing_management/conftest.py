@@ -1,6 +1,11 @@
+from uuid import uuid4
+
 import pytest
 
-from tests.support.chat import ChatClient
+
+@pytest.fixture
+def listing(seller, create_listing):
+    return create_listing(seller)
 
 
 @pytest.fixture
@@ -9,7 +14,15 @@ def start_chat(create_conversation):
 
     def start(member, listing):
         conversation = create_conversation(member, listing)
-        ChatClient(member, conversation["id"]).send_text()
+        member.connect_socket().emit(
+            "message:send",
+            {
+                "clientId": uuid4().hex,
+                "conversationId": conversation["id"],
+                "kind": "text",
+                "text": "Is it available?",
+            },
+        )
         return conversation
 
     return start

@@ -4,7 +4,7 @@ import pytest
 from PIL import ExifTags, Image
 
 from basta.media.images import CorruptImageError, process_image
-from tests.support.media import (
+from tests.media.images import (
     BLUE,
     QUADRANT_COLORS,
     RED,

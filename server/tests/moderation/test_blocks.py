@@ -2,7 +2,9 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.moderation import block_member
+
+def block_member(blocker, blocked):
+    return blocker.post("/blocks", json={"userId": blocked.id})
 
 
 def list_blocked_ids(member):

@@ -1,5 +1,8 @@
 from basta.accounts.models import Preferences
-from tests.support.notifications import list_notifications
+
+
+def list_notifications(member):
+    return member.get("/notifications").json["items"]
 
 
 def test_message_notifies_the_recipient(seller, buyer_chat, seller_chat, run_jobs):

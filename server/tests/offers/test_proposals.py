@@ -2,10 +2,16 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.listings import update_listing
-from tests.support.notifications import get_notification_kinds
-from tests.support.offers import get_offer, make_offer, post_counter, post_decision, post_offer
-from tests.support.requests import get_refusal
+from tests.support.offers import (
+    get_notification_kinds,
+    get_offer,
+    get_refusal,
+    make_offer,
+    post_counter,
+    post_decision,
+    post_offer,
+    update_listing,
+)
 
 
 def test_price_offer_is_pending_with_its_amount(buyer, conversation):

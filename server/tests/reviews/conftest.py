@@ -1,8 +1,7 @@
 import pytest
 
 from tests.support.deals import get_deal
-from tests.support.listings import update_listing
-from tests.support.offers import accept_offer, make_offer
+from tests.support.offers import accept_offer, make_offer, update_listing
 
 
 @pytest.fixture

@@ -1,13 +1,14 @@
 import { Image } from 'expo-image';
 
-import { configureApiClient, revokeSession } from '@/api/client';
+import { configureApiClient } from '@/api/client';
 import { queryClient } from '@/api/queryClient';
 import { persistOptions } from '@/api/queryPersistence';
-import { clearTokens, getTokens, loadTokens, setTokens } from '@/api/tokens';
+import { clearTokens, getTokens, loadTokens, setTokens, setTokenToRevoke } from '@/api/tokens';
 import type { Schemas } from '@/api/types';
 import type { TokenStore } from '@/services/tokenStore';
 
 import { resetMemberData } from './memberData';
+import { revokeSignedOutSession } from './sessionRevocation';
 import { getAccount, useSessionStore } from './sessionStore';
 
 interface SessionServices {
@@ -36,11 +37,10 @@ export async function startSession(response: Schemas['AuthResponse']): Promise<v
   useSessionStore.setState({ account: user, isExpired: false, dataOwnerId: user.id });
 }
 
-/** Ends the session and erases everything of the member's from the device. It works offline. */
+/** Ends the session and erases the member's data from the device. It works offline. */
 export async function signOut(): Promise<void> {
   const tokens = getTokens();
-  // If the server is unreachable, its session expires unused: the device keeps no token for it.
-  if (tokens) revokeSession(tokens.refreshToken).catch(() => undefined);
+  if (tokens) void setTokenToRevoke(tokens.refreshToken).then(revokeSignedOutSession);
 
   useSessionStore.setState({ account: null, isExpired: false });
   await Promise.all([clearTokens(), clearCaches(), resetMemberData()]);

@@ -3,6 +3,8 @@ import { router, Stack } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type ReactElement, useEffect } from 'react';
 
+import { useSessionRevocation } from '@/features/session/sessionRevocation';
+
 import type { Launch } from './launchApp';
 import { useHomePathname } from './useHomePathname';
 import { useLocaleSync } from './useLocaleSync';
@@ -14,6 +16,7 @@ export function RootStack({ returnPathname }: Launch): ReactElement {
   const hasLocation = homePathname === '/';
   const isRestoringCache = useIsRestoring();
   useLocaleSync();
+  useSessionRevocation();
 
   useEffect(() => {
     if (returnPathname) router.navigate(returnPathname);
