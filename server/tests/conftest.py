@@ -14,6 +14,7 @@ from basta.accounts.models import Block, Preferences, User
 from basta.accounts.sessions import create_login_session
 from basta.accounts.sockets import socket_identities
 from basta.app import create_app
+from basta.core.clock import get_current_time
 from basta.core.database import open_transaction
 from basta.core.models import Base
 from basta.core.storage import DiskStorage
@@ -22,8 +23,11 @@ from basta.media.urls import build_photo_url
 from dev import databases
 from dev.jobs import run_pending_jobs
 from dev.settings import build_settings
+from tests.support.accounts import build_member, post_registration
+from tests.support.chat import ChatClient
 from tests.support.locations import AMMAN_LAT, AMMAN_LNG
 from tests.support.mail import RecordingMailer
+from tests.support.media import upload_photo
 from tests.support.members import Member
 
 hypothesis.settings.register_profile(
@@ -231,3 +235,57 @@ def count_statements(app):
         return len(statements)
 
     return count
+
+
+@pytest.fixture
+def listing(seller, create_listing):
+    return create_listing(seller)
+
+
+@pytest.fixture
+def conversation(buyer, listing, create_conversation):
+    return create_conversation(buyer, listing)
+
+
+@pytest.fixture
+def buyer_chat(buyer, conversation):
+    return ChatClient(buyer, conversation["id"])
+
+
+@pytest.fixture
+def seller_chat(seller, conversation):
+    return ChatClient(seller, conversation["id"])
+
+
+@pytest.fixture
+def private_photo_url(buyer):
+    return upload_photo(buyer, "message")
+
+
+@pytest.fixture
+def member(app, registration):
+    """A member with `EMAIL` and `PASSWORD`, and no home."""
+    return build_member(app, registration)
+
+
+@pytest.fixture
+def registration(guest):
+    """The response body of the registration of `member`."""
+    return post_registration(guest).json
+
+
+@pytest.fixture
+def suspend_member(open_session):
+    """Sets the suspension time alone, without the side effects of a moderator's action."""
+
+    def suspend(member):
+        with open_session() as session:
+            session.get(User, member.user_id).suspended_at = get_current_time()
+
+    return suspend
+
+
+@pytest.fixture
+def suspended_member(member, suspend_member):
+    suspend_member(member)
+    return member

@@ -7,6 +7,7 @@ export function createReport(overrides: Partial<Report> = {}): Report {
   const { otherMember } = createConversation();
   return {
     id: 'report-1',
+    reporterId: 'member-3',
     targetType: 'listing',
     targetId: 'listing-1',
     reason: 'scam',

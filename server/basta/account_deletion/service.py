@@ -1,3 +1,4 @@
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy.orm import Session
@@ -8,7 +9,7 @@ from basta.accounts.models import User
 from basta.accounts.schemas import LoginRequest
 from basta.chat import erasure as chat
 from basta.core.database import release_connection
-from basta.core.job_outbox import enqueue_job, job
+from basta.core.job_outbox import enqueue_job, job, schedule_job
 from basta.favorites import erasure as favorites
 from basta.listing_management import erasure as listing_management
 from basta.matching import erasure as matching
@@ -19,7 +20,10 @@ from basta.offers import erasure as offers
 from basta.reviews import erasure as reviews
 from basta.saved_searches import erasure as saved_searches
 
-# The order takes locks as other transactions do: listings, conversations, offers, then users.
+# Longer than any request, such as an upload on a slow network, stays in progress.
+FINAL_ERASURE_DELAY = timedelta(hours=1)
+
+# The order takes locks as other transactions do: listings, offers, conversations, then users.
 ERASURES = (
     offers.erase_member_data,
     matching.erase_member_data,
@@ -38,6 +42,7 @@ def delete_account(session: Session, user: User) -> None:
     erase_member(session, user.id)
     # A request that was authenticated before the commit may add rows that the first pass missed.
     enqueue_job(session, erase_member, user.id)
+    schedule_job(session, FINAL_ERASURE_DELAY, erase_member, user.id)
 
 
 def delete_account_with_password(

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, exists, select, union_all
+from sqlalchemy import ColumnElement, CompoundSelect, SQLColumnExpression, exists, select, union_all
 from sqlalchemy.orm import Session
 
 from basta.accounts.models import Block
@@ -24,8 +24,16 @@ def exclude_blocked(
     member_id_column: SQLColumnExpression[UUID], viewer_id: UUID
 ) -> ColumnElement[bool]:
     """Select rows whose member has no block with `viewer_id`."""
-    blocked_ids = union_all(
-        select(Block.blocked_id).where(Block.blocker_id == viewer_id),
-        select(Block.blocker_id).where(Block.blocked_id == viewer_id),
+    return member_id_column.not_in(_select_blocked_ids(viewer_id))
+
+
+def load_blocked_ids(session: Session, member_id: UUID) -> set[UUID]:
+    """Return the IDs of the members who have a block with `member_id`."""
+    return set(session.scalars(_select_blocked_ids(member_id)))
+
+
+def _select_blocked_ids(member_id: UUID) -> CompoundSelect[UUID]:
+    return union_all(
+        select(Block.blocked_id).where(Block.blocker_id == member_id),
+        select(Block.blocker_id).where(Block.blocked_id == member_id),
     )
-    return member_id_column.not_in(blocked_ids)

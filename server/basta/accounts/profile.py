@@ -4,19 +4,17 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
+from basta.accounts.locking import lock_active_member
 from basta.accounts.models import Preferences, User
 from basta.accounts.schemas import UpdateAccountRequest, UpdatePreferencesRequest
 from basta.core.clock import get_current_time
-from basta.core.errors import InvalidFieldsError, UnauthorizedError
+from basta.core.errors import InvalidFieldsError
 from basta.media.service import get_own_uploads
 from basta.places.gazetteer import find_nearest_place
 
 
 def update_account(session: Session, user: User, changes: UpdateAccountRequest) -> User:
-    # The lock keeps a change from restoring personal data that a concurrent deletion erases.
-    session.refresh(user, with_for_update={"key_share": True})
-    if user.deleted_at is not None:
-        raise UnauthorizedError
+    lock_active_member(session, user)
     if changes.display_name is not None:
         user.display_name = changes.display_name
     if changes.radius_km is not None:

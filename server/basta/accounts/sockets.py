@@ -14,6 +14,7 @@ from flask_socketio import ConnectionRefusedError, SocketIO, join_room
 from pydantic import ValidationError
 from sqlalchemy import delete
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.orm import Session
 
 from basta.accounts.authentication import SESSION_CLAIM, find_session_user
@@ -107,7 +108,7 @@ def authenticate_socket(session: Session, auth: object) -> tuple[LoginSession, d
 def handle_disconnect(_reason: str) -> None:
     socket_identities.pop(get_socket_id(), None)
     # A row that cannot be deleted now is removed after `expires_at`, by the periodic cleanup.
-    with suppress(OperationalError), open_transaction() as session:
+    with suppress(OperationalError, PoolTimeoutError), open_transaction() as session:
         session.execute(
             delete(SocketConnection).where(SocketConnection.socket_id == get_socket_id())
         )

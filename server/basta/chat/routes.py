@@ -3,6 +3,7 @@ from uuid import UUID
 from apiflask import APIBlueprint
 
 from basta.accounts.authentication import get_current_user
+from basta.accounts.blocks import load_blocked_ids
 from basta.chat import conversations, history, receipts
 from basta.chat.schemas import (
     Conversation,
@@ -27,7 +28,7 @@ def open_conversation(json_data: OpenConversationRequest) -> Conversation:
     session, user = get_session(), get_current_user()
     conversation = conversations.open_conversation(session, user, json_data.listing_id)
     details = history.get_conversation_details(session, user, conversation.id)
-    return serialize_conversation(details, user.id)
+    return serialize_conversation(details, user.id, load_blocked_ids(session, user.id))
 
 
 @blueprint.get("/conversations")
@@ -35,9 +36,10 @@ def open_conversation(json_data: OpenConversationRequest) -> Conversation:
 @blueprint.output(ConversationPage)
 def list_conversations(query_data: PageQuery) -> ConversationPage:
     """List the member's conversations, most recently active first."""
-    user = get_current_user()
-    page = history.list_conversations(get_session(), user, query_data)
-    items = [serialize_conversation(details, user.id) for details in page.rows]
+    session, user = get_session(), get_current_user()
+    page = history.list_conversations(session, user, query_data)
+    blocked_ids = load_blocked_ids(session, user.id)
+    items = [serialize_conversation(details, user.id, blocked_ids) for details in page.rows]
     return ConversationPage(items=items, next_cursor=page.next_cursor)
 
 
@@ -53,9 +55,9 @@ def count_unread_messages() -> UnreadTotal:
 @blueprint.output(Conversation)
 def get_conversation(conversation_id: UUID) -> Conversation:
     """Return one of the member's conversations."""
-    user = get_current_user()
-    details = history.get_conversation_details(get_session(), user, conversation_id)
-    return serialize_conversation(details, user.id)
+    session, user = get_session(), get_current_user()
+    details = history.get_conversation_details(session, user, conversation_id)
+    return serialize_conversation(details, user.id, load_blocked_ids(session, user.id))
 
 
 @blueprint.get("/conversations/<uuid:conversation_id>/messages")

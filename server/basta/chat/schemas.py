@@ -100,6 +100,11 @@ class Conversation(ResponseSchema):
     listing: ConversationListing
     other_member: MemberSummary
     last_message: Message | None
+    last_message_text: str
+    # The time of creation while there is no message.
+    last_message_at: datetime
+    unread_by_seller: int
+    unread_by_buyer: int
     # The viewer's.
     unread_count: int
     # The other member's.

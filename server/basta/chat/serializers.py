@@ -1,3 +1,4 @@
+from collections.abc import Container
 from uuid import UUID
 
 from basta.accounts.member_summary import serialize_member
@@ -43,9 +44,18 @@ def serialize_listing(listing: Listing, viewer_id: UUID) -> schemas.Conversation
     )
 
 
-def serialize_conversation(details: ConversationDetails, viewer_id: UUID) -> schemas.Conversation:
-    conversation = details.conversation
+def serialize_conversation(
+    details: ConversationDetails, viewer_id: UUID, blocked_ids: Container[UUID]
+) -> schemas.Conversation:
+    conversation, last_message = details.conversation, details.last_message
     other_read_state = conversation.get_read_state(details.other_member.id)
+    unread_counts = {
+        viewer_id: conversation.get_read_state(viewer_id).unread_count,
+        # Across a block, the other member's count would serve as a read receipt.
+        details.other_member.id: (
+            0 if details.other_member.id in blocked_ids else other_read_state.unread_count
+        ),
+    }
     return schemas.Conversation(
         id=conversation.id,
         listing_id=conversation.listing_id,
@@ -53,8 +63,12 @@ def serialize_conversation(details: ConversationDetails, viewer_id: UUID) -> sch
         buyer_id=conversation.buyer_id,
         listing=serialize_listing(conversation.listing, viewer_id),
         other_member=serialize_member(details.other_member),
-        last_message=serialize_message(details.last_message) if details.last_message else None,
-        unread_count=conversation.get_read_state(viewer_id).unread_count,
+        last_message=serialize_message(last_message) if last_message else None,
+        last_message_text=(last_message and last_message.text) or "",
+        last_message_at=conversation.last_activity_at,
+        unread_by_seller=unread_counts[conversation.seller_id],
+        unread_by_buyer=unread_counts[conversation.buyer_id],
+        unread_count=unread_counts[viewer_id],
         delivered_sequence_number=other_read_state.delivered_sequence_number,
         read_sequence_number=other_read_state.read_sequence_number,
         is_blocked_by_viewer=details.is_blocked_by_viewer,

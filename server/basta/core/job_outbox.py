@@ -65,14 +65,31 @@ def enqueue_job(
     **kwargs: Parameters.kwargs,
 ) -> None:
     """Run a `@job` after the commit. Arguments may be JSON values, UUIDs and datetimes."""
+    job_id = schedule_job(session, FIRST_RETRY_DELAY, function, *args, **kwargs)
+    run_after_commit(session, partial(publish_jobs, [job_id]))
+
+
+def schedule_job(
+    session: Session,
+    delay: timedelta,
+    function: Callable[Concatenate[Session, Parameters], None],
+    /,
+    *args: Parameters.args,
+    **kwargs: Parameters.kwargs,
+) -> UUID:
+    """Run a `@job` after `delay`, and return its ID."""
     row = Job(
         id=uuid4(),
         name=function.__name__,
         arguments=json.dumps([args, kwargs]),
-        retry_at=get_current_time() + FIRST_RETRY_DELAY,
+        retry_at=get_current_time() + delay,
     )
     session.add(row)
-    run_after_commit(session, partial(publish_jobs, [row.id]))
+    return row.id
+
+
+def cancel_job(session: Session, job_id: UUID) -> None:
+    session.execute(delete(Job).where(Job.id == job_id))
 
 
 def publish_jobs(job_ids: list[UUID]) -> None:

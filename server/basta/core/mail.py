@@ -21,6 +21,10 @@ class Email:
     html: str | None = None
 
 
+class MailError(Exception):
+    """The SMTP server refused an e-mail."""
+
+
 class Mailer(Protocol):
     def send_email(self, email: Email) -> None: ...
 
@@ -63,8 +67,16 @@ class SmtpMailer:
             body=email.body,
             html=email.html,
         )
-        with VerifiedConnection(current_app.extensions["mail"], self.settings) as connection:
-            connection.send(message)
+        mail: Mail = current_app.extensions["mail"]
+        # The SMTP server's reply can quote the recipient's address, which must stay out of logs.
+        try:
+            with VerifiedConnection(mail, self.settings) as connection:
+                connection.send(message)
+        except smtplib.SMTPRecipientsRefused as error:
+            [(reply_code, _)] = error.recipients.values()
+            raise MailError(f"The recipient was refused with reply code {reply_code}") from None
+        except smtplib.SMTPDataError as error:
+            raise MailError(f"The message was refused with reply code {error.smtp_code}") from None
 
 
 def register_mail(app: Flask) -> None:

@@ -16,7 +16,7 @@ from basta.listing_management.schemas import ListingChanges
 from basta.listings.browse import resolve_point
 from basta.listings.models import Listing, ListingStatus
 from basta.listings.status import InvalidTransitionError, set_listing_status
-from basta.matching.tasks import queue_match_notifications
+from basta.matching.tasks import enqueue_match_notifications
 from basta.offers.listing_changes import handle_listing_change
 from basta.reviews.deals import record_completion
 
@@ -36,6 +36,7 @@ def update_listing(
         message = "counterpartyId requires the status reserved or completed"
         raise InvalidFieldsError({"counterpartyId": "invalid"}, message)
 
+    previous_update_time = listing.updated_at
     if changes.status:
         keeps_counterparty = (
             changes.status != "active" and "counterparty_id" not in changes.model_fields_set
@@ -44,7 +45,8 @@ def update_listing(
         _change_status(session, listing, changes.status, counterparty_id)
     if has_edits:
         _edit_content(session, listing, changes)
-    queue_match_notifications(session, listing)
+    if listing.updated_at != previous_update_time:
+        enqueue_match_notifications(session, listing)
     return listing
 
 

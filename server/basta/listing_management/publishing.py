@@ -2,6 +2,7 @@ import limits
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from basta.accounts.locking import lock_active_member
 from basta.accounts.models import User
 from basta.core.job_outbox import enqueue_job
 from basta.core.rate_limits import RateLimit, consume_rate_limit
@@ -11,7 +12,7 @@ from basta.listings.browse import resolve_point
 from basta.listings.filters import get_local_currency
 from basta.listings.models import Listing
 from basta.listings.public_point import compute_public_point
-from basta.matching.tasks import queue_match_notifications
+from basta.matching.tasks import enqueue_match_notifications
 from basta.saved_searches.tasks import notify_saved_searches
 
 NEW_LISTING_LIMIT = RateLimit("new listings", limits.parse("100/day"), "listing_limit_reached")
@@ -19,9 +20,9 @@ NEW_LISTING_LIMIT = RateLimit("new listings", limits.parse("100/day"), "listing_
 
 def publish_listing(session: Session, owner: User, fields: NewListing) -> tuple[Listing, bool]:
     """Return the listing and whether it is new. A repeated `client_id` gives the first one."""
+    # A simultaneous retry waits here for the first request.
+    lock_active_member(session, owner)
     if fields.client_id is not None:
-        # The lock on the member makes a simultaneous retry wait for the first request.
-        session.refresh(owner, with_for_update={"key_share": True})
         existing_listing = session.scalar(
             select(Listing).filter_by(owner_id=owner.id, client_id=fields.client_id)
         )
@@ -50,5 +51,5 @@ def publish_listing(session: Session, owner: User, fields: NewListing) -> tuple[
     session.add(listing)
     session.flush()
     enqueue_job(session, notify_saved_searches, listing.id)
-    queue_match_notifications(session, listing)
+    enqueue_match_notifications(session, listing)
     return listing, True

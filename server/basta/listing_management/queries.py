@@ -62,6 +62,7 @@ def _select_contacts(owner_id: UUID, listing_id: UUID) -> Select[User, UUID]:
             Conversation.listing_id == listing_id,
             HAS_MESSAGES,
             User.deleted_at.is_(None),
+            User.suspended_at.is_(None),
             exclude_blocked(User.id, owner_id),
         )
     )

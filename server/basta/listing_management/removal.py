@@ -7,9 +7,10 @@ from basta.accounts.models import User
 from basta.chat.listing_changes import announce_listing_change
 from basta.chat.models import Conversation
 from basta.listing_management.access import check_ownership
+from basta.listing_management.content import replace_photos
 from basta.listings.models import Listing
 from basta.listings.status import set_listing_status
-from basta.offers.listing_changes import handle_listing_change
+from basta.offers.listing_changes import handle_listing_change, remove_snapshot_photos
 from basta.offers.locking import lock_listing_for_change
 from basta.offers.queries import is_listing_referenced
 
@@ -31,6 +32,20 @@ def remove_listing(session: Session, listing_id: UUID) -> None:
     else:
         session.delete(listing)
         session.flush()
+
+
+def remove_listing_content(session: Session, listing_id: UUID) -> None:
+    """Remove the listing, and the photos and description that an archived one would still show."""
+    listing = lock_listing_for_change(session, listing_id)
+    if listing is None:
+        return
+    listing.description = ""
+    replace_photos(session, listing, [])
+    remove_snapshot_photos(session, listing_id)
+    if listing.status == "archived":
+        announce_listing_change(session, listing, "archived")
+    else:
+        remove_listing(session, listing_id)
 
 
 def archive_listing(session: Session, listing: Listing) -> None:

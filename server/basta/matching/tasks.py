@@ -15,8 +15,11 @@ from basta.matching.models import NotifiedMatch
 from basta.matching.wants import parse_wants
 from basta.notifications.service import notify_member
 
+# A listing that accepts anything has every nearby swap listing as a candidate.
+MAX_CANDIDATE_COUNT = 1000
 
-def queue_match_notifications(session: Session, listing: Listing) -> None:
+
+def enqueue_match_notifications(session: Session, listing: Listing) -> None:
     if listing.status == "active" and listing.type != "sale":
         enqueue_job(session, notify_new_matches, listing.id)
 
@@ -55,10 +58,13 @@ def notify_new_matches(session: Session, listing_id: UUID) -> None:
 
 def _find_mutual_matches(session: Session, listing: Listing) -> list[Match]:
     alternatives = parse_wants(listing.wants or "").alternatives
+    candidate_ids = (
+        select_candidates(listing, MAX_RADIUS_KM, alternatives)
+        .order_by(Listing.created_at.desc())
+        .limit(MAX_CANDIDATE_COUNT)
+    )
     candidates = session.scalars(
-        select(Listing)
-        .where(Listing.id.in_(select_candidates(listing, MAX_RADIUS_KM, alternatives)))
-        .options(joinedload(Listing.owner))
+        select(Listing).where(Listing.id.in_(candidate_ids)).options(joinedload(Listing.owner))
     )
     matches = [
         match

@@ -1,6 +1,7 @@
 """Creating uploads, attaching them to other rows, and deciding who may load them."""
 
 from collections.abc import Sequence
+from datetime import timedelta
 from uuid import UUID, uuid4
 
 import limits
@@ -9,17 +10,19 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
-from basta.core.database import get_session, release_connection
+from basta.core.database import get_session, open_transaction, release_connection
 from basta.core.errors import ApiError, InvalidFieldsError, NotFoundError
+from basta.core.job_outbox import cancel_job, schedule_job
 from basta.core.rate_limits import RateLimit, consume_rate_limit
 from basta.core.threads import run_in_thread
 from basta.media import images
-from basta.media.files import Variant, build_file_response, save_files
+from basta.media.files import Variant, build_file_response, delete_upload_files, save_files
 from basta.media.models import Upload, UploadGrant, UploadPurpose
 from basta.media.urls import parse_photo_url
 
 MAX_FILE_BYTES = 5 * 1024 * 1024
 UPLOAD_LIMIT = RateLimit("uploads", limits.parse("300/day"), "upload_limit_reached")
+ORPHAN_FILE_LIFETIME = timedelta(minutes=30)
 PUBLIC_CACHE_CONTROL = "public, max-age=31536000, immutable"
 
 
@@ -40,7 +43,11 @@ def create_upload(
         height=image.height,
         placeholder=image.placeholder,
     )
+    # Committed before the files exist, so that they are deleted if their row never commits.
+    with open_transaction():
+        cleanup_id = schedule_job(session, ORPHAN_FILE_LIFETIME, delete_upload_files, [upload.id])
     save_files(upload.id, image)
+    cancel_job(session, cleanup_id)
     session.add(upload)
     session.flush()
     return upload

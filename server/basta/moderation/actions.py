@@ -89,11 +89,12 @@ def suspend_member(session: Session, moderator: User, report_id: UUID) -> Report
 
 
 def lift_suspension(session: Session, moderator: User, member_id: UUID) -> None:
+    """Let the member sign in, or register again if they have deleted their account."""
     require_moderator(moderator)
     lifted_id = session.scalar(
         update(User)
         .where(User.id == member_id, User.suspended_at.is_not(None))
-        .values(suspended_at=None)
+        .values(suspended_at=None, banned_email_digest=None)
         .returning(User.id)
     )
     if lifted_id is None:

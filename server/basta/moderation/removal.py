@@ -6,8 +6,7 @@ from basta.accounts.models import Language
 from basta.chat.messages import remove_message
 from basta.chat.models import Message
 from basta.chat.previews import build_preview
-from basta.listing_management.removal import remove_listing
-from basta.listings.models import Listing
+from basta.listing_management.removal import remove_listing_content
 from basta.moderation.models import Report
 
 AVATAR_LABELS: dict[Language, str] = {"en": "Profile photo", "ar": "الصورة الشخصية"}
@@ -19,11 +18,7 @@ def remove_target(session: Session, report: Report) -> str:
     language = report.reported_user.preferences.language
     match report.target_type:
         case "listing":
-            remove_listing(session, report.target_id)
-            # An archived listing stays visible to the members who chatted about it.
-            if listing := session.get(Listing, report.target_id):
-                listing.photos.clear()
-                listing.description = ""
+            remove_listing_content(session, report.target_id)
             return (report.snapshot and report.snapshot.title) or LISTING_LABELS[language]
         case "message":
             message = session.get_one(Message, report.target_id)

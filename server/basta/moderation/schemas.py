@@ -36,6 +36,7 @@ class CreateReportRequest(Schema):
 
 class ReportReceipt(ResponseSchema):
     id: UUID
+    reporter_id: UUID
     target_type: TargetType
     target_id: UUID
     reason: str

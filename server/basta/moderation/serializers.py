@@ -8,6 +8,7 @@ from basta.moderation.models import AuditEntry, Report, Snapshot, SnapshotPhoto
 def serialize_report(report: Report) -> schemas.Report:
     return schemas.Report(
         id=report.id,
+        reporter_id=report.reporter_id,
         target_type=report.target_type,
         target_id=report.target_id,
         reason=report.reason,

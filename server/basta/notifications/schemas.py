@@ -9,6 +9,7 @@ from basta.notifications import models
 
 class Notification(ResponseSchema):
     id: UUID
+    user_id: UUID
     kind: models.NotificationKind
     target_id: UUID | None
     title: str

@@ -10,6 +10,7 @@ def serialize_notification(
     text = render_text(notification, preferences.language)
     return Notification(
         id=notification.id,
+        user_id=notification.user_id,
         kind=notification.kind,
         target_id=notification.target_id,
         title=text.title,

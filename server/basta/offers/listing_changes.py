@@ -1,6 +1,7 @@
 """What happens to offers when the owner changes a listing that is in them."""
 
 from typing import Literal
+from uuid import UUID
 
 from sqlalchemy.orm import Session
 
@@ -8,7 +9,7 @@ from basta.core.clock import get_current_time
 from basta.listings.models import Listing
 from basta.offers.announcements import announce_offer, emit_offer_update
 from basta.offers.locking import lock_offers
-from basta.offers.models import EndReason, Offer
+from basta.offers.models import EndReason, Offer, OfferItem
 from basta.offers.queries import filter_by_listings
 from basta.offers.rules import is_listing_available
 from basta.offers.transitions import end_offer, set_offer_status
@@ -38,6 +39,17 @@ def handle_listing_change(session: Session, listing: Listing, change: ListingCha
         elif _is_ended_by(offer, listing, change):
             end_offer(session, offer, END_REASONS[change])
             announce_offer(session, offer, listing.owner, "offer_cancelled")
+
+
+def remove_snapshot_photos(session: Session, listing_id: UUID) -> None:
+    """Remove the photo of a locked listing from every offer that contains it."""
+    for offer in lock_offers(session, Offer.items.any(OfferItem.listing_id == listing_id)):
+        for item in offer.items:
+            if item.listing_id == listing_id:
+                item.photo = None
+        offer.updated_at = get_current_time()
+        emit_offer_update(session, offer)
+    session.flush()
 
 
 def _is_completed_by(offer: Offer, listing: Listing) -> bool:

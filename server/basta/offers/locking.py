@@ -1,7 +1,7 @@
 """The row locks that keep offers consistent with their listings.
 
 A transaction first locks every listing that it may change, in one statement and in ID order. Only
-then does it lock a conversation or offers, so transactions cannot deadlock.
+then does it lock offers, and after them a conversation, so transactions cannot deadlock.
 
 An accepted offer changes only under the locks of all its listings. Other offers can change under
 the lock of any one of them, so offers are locked in one statement and in ID order too.

@@ -18,6 +18,8 @@ OUTLIER_SHARE = 0.02
 MIN_SPAN_KM = 30
 BORDER_DISTANCE_KM = 100
 INTERNATIONAL_CURRENCIES = ("USD", "EUR")
+# Centres and radii, in km, of Jerusalem and the Golan Heights.
+DISPUTED_AREAS = ((Point(31.78, 35.21), 5), (Point(33.0, 35.75), 12))
 
 
 @dataclass(frozen=True)
@@ -45,6 +47,15 @@ def list_local_currencies(point: Point) -> list[str]:
 @cache
 def get_country_name(country_code: str, language: str) -> str:
     return str(Locale(language).territories[country_code])
+
+
+def get_displayed_country_name(place: Place, language: str) -> str:
+    """Return the empty string for a place whose sovereignty is disputed."""
+    is_disputed = any(
+        compute_distance_km(center, place.point) <= radius_km
+        for center, radius_km in DISPUTED_AREAS
+    )
+    return "" if is_disputed else get_country_name(place.country_code, language)
 
 
 def infer_country_code(time_zone: str, region_code: str) -> str:

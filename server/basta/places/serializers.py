@@ -1,7 +1,7 @@
 from babel.numbers import get_currency_name
 
 from basta.places import gazetteer
-from basta.places.countries import CountryExtent, get_country_name
+from basta.places.countries import CountryExtent, get_displayed_country_name
 from basta.places.schemas import (
     Country,
     Currency,
@@ -22,8 +22,8 @@ def serialize_place(place: gazetteer.Place) -> Place:
         name=place.name,
         name_ar=place.name_ar,
         country_code=place.country_code,
-        country_name=get_country_name(place.country_code, "en"),
-        country_name_ar=get_country_name(place.country_code, "ar"),
+        country_name=get_displayed_country_name(place, "en"),
+        country_name_ar=get_displayed_country_name(place, "ar"),
         lat=place.lat,
         lng=place.lng,
     )

@@ -5,6 +5,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from basta.accounts.models import User
+from basta.chat.models import Conversation
 from basta.core.models import Base, CreationTime, PrimaryKey, constrain_to_literal
 
 DealStatus = Literal["unconfirmed", "confirmed", "denied"]
@@ -29,6 +30,7 @@ class Deal(Base):
     status: Mapped[DealStatus]
     created_at: Mapped[CreationTime]
 
+    conversation: Mapped[Conversation] = relationship()
     reviews: Mapped[list["Review"]] = relationship()
 
     @property

@@ -39,6 +39,7 @@ def leave_review(session: Session, user: User, deal_id: UUID, new_review: NewRev
         kind="review_received",
         target_id=deal.conversation_id,
         actor=user,
+        subject=deal.conversation.listing.title,
     )
     return deal
 

@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
+from basta.accounts.locking import lock_active_member
 from basta.accounts.models import User
 from basta.core.errors import ApiError, InvalidFieldsError, NotFoundError
 from basta.listings.browse import resolve_point
@@ -37,7 +38,7 @@ def save_search(session: Session, user: User, filters: ListingFilters) -> SavedS
     }
 
     # The lock on the member keeps simultaneous requests from passing both checks.
-    session.refresh(user, with_for_update={"key_share": True})
+    lock_active_member(session, user)
     if existing_search := session.scalar(select(SavedSearch).filter_by(**columns)):
         return existing_search
     if len(list_saved_searches(session, user)) >= MAX_SAVED_SEARCH_COUNT:

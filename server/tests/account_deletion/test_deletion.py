@@ -1,8 +1,18 @@
+from functools import partial
+
+import pytest
+from sqlalchemy import select
+
+from basta.accounts import authentication
 from basta.accounts.models import User
+from basta.core.job_outbox import Job, run_job
 from basta.listings.models import Listing
+from basta.media.models import Upload
 from tests.support.accounts import EMAIL, post_login, post_registration
 from tests.support.chat import ChatClient
-from tests.support.offers import accept_offer, get_listing_status, get_offer, make_offer
+from tests.support.listings import get_listing_status
+from tests.support.offers import accept_offer, get_offer, make_offer
+from tests.support.requests import run_concurrently
 
 
 def test_deletion_signs_out_every_device(member, add_device):
@@ -90,3 +100,46 @@ def test_pending_reset_email_is_not_sent(guest, member, run_jobs, dependencies):
     run_jobs()
 
     assert dependencies.mailer.emails == []
+
+
+def test_upload_that_finishes_after_the_deletion_is_erased(
+    member, create_upload, open_session, run_jobs
+):
+    member.delete("/account")
+    with open_session() as session:
+        run_job(session, session.scalar(select(Job.id).order_by(Job.retry_at).limit(1)))
+    create_upload(member)
+
+    run_jobs()
+
+    with open_session() as session:
+        assert session.scalars(select(Upload)).all() == []
+
+
+@pytest.mark.parametrize(
+    ("method", "path"), [("POST", "/listings"), ("POST", "/saved-searches"), ("PATCH", "/account")]
+)
+def test_request_that_the_deletion_overtakes_is_refused(
+    member, add_device, create_upload, monkeypatch, method, path
+):
+    tablet = add_device(member)
+    # Valid for each of the routes.
+    body = {
+        "title": "Chair",
+        "category": "home",
+        "condition": "good",
+        "type": "exchange",
+        "wants": "A lamp",
+        "photoUrls": [create_upload(member)],
+        "displayName": "Zumurrud",
+    }
+
+    def find_user_before_deletion(session, login_session_id):
+        monkeypatch.undo()
+        user = authentication.find_session_user(session, login_session_id)
+        run_concurrently(partial(tablet.delete, "/account"))
+        return user
+
+    monkeypatch.setattr(authentication, "find_session_user", find_user_before_deletion)
+
+    assert member.send_request(method, path, json=body).status_code == 401

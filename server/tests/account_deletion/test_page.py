@@ -1,19 +1,10 @@
 import pytest
 
-from basta.accounts.models import User
-from basta.core.clock import get_current_time
 from tests.support.accounts import EMAIL, PASSWORD, post_registration
 
 
 def submit_page(guest, email=EMAIL, password=PASSWORD):
     return guest.post("/delete-account", data={"email": email, "password": password})
-
-
-@pytest.fixture
-def suspended_member(member, open_session):
-    with open_session() as session:
-        session.get(User, member.user_id).suspended_at = get_current_time()
-    return member
 
 
 @pytest.mark.parametrize(

@@ -1,7 +1,5 @@
 """Has a member use every feature, then searches the whole database and storage for their data."""
 
-from io import BytesIO
-
 import pytest
 from sqlalchemy import text
 
@@ -9,11 +7,13 @@ from basta.account_deletion.service import ERASURES
 from basta.core.features import import_feature_modules
 from basta.core.models import Base
 from basta.media import erasure as media_erasure
-from tests.media.images import draw_quadrants, encode_image
 from tests.support.accounts import EMAIL
 from tests.support.chat import ChatClient
 from tests.support.deals import get_deal, post_review
-from tests.support.offers import accept_offer, make_offer, update_listing
+from tests.support.listings import update_listing
+from tests.support.media import upload_photo
+from tests.support.moderation import post_report
+from tests.support.offers import accept_offer, make_offer
 
 PERSONAL_VALUES = {
     "name": "Zumurrud",
@@ -30,14 +30,8 @@ PERSONAL_VALUES = {
 }
 
 
-def upload_photo(member, purpose):
-    form = {"purpose": purpose, "file": (BytesIO(encode_image(draw_quadrants())), "photo.jpg")}
-    return member.post("/media", data=form).json["url"]
-
-
 def report_content(reporter, target_type, target_id):
-    body = {"targetType": target_type, "targetId": target_id, "reason": "scam"}
-    assert reporter.post("/reports", json=body).status_code == 201
+    assert post_report(reporter, target_type, target_id).status_code == 201
 
 
 @pytest.fixture

@@ -1,5 +1,5 @@
 import json
-from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 
 import pytest
 
@@ -7,6 +7,7 @@ from basta.accounts.limits import REGISTRATIONS_PER_IP
 from basta.accounts.models import User
 from basta.core.rate_limits import consume_rate_limit
 from tests.support.accounts import EMAIL, post_login, post_registration
+from tests.support.requests import run_concurrently
 
 
 def test_registration_returns_an_account_without_a_home(guest):
@@ -50,8 +51,7 @@ def test_address_registers_once_in_any_letter_case(guest, member):
 
 
 def test_simultaneous_registrations_create_one_account(app):
-    with ThreadPoolExecutor(4) as executor:
-        responses = executor.map(lambda _: post_registration(app.test_client()), range(4))
+    responses = run_concurrently(*(partial(post_registration, app.test_client()) for _ in range(4)))
 
     assert sorted(response.status_code for response in responses) == [201, 409, 409, 409]
 

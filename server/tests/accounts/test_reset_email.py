@@ -1,11 +1,12 @@
 """Sends the reset e-mail through `SmtpMailer` to an SMTP server on the loopback interface."""
 
+import traceback
 from email import message_from_bytes, policy
 
 import pytest
 from aiosmtpd.controller import Controller
 
-from basta.core.mail import SmtpMailer
+from basta.core.mail import MailError, SmtpMailer
 from dev.network import find_free_port
 from tests.support.accounts import EMAIL, NEW_PASSWORD, extract_reset_code, post_registration
 
@@ -17,6 +18,16 @@ class Inbox:
     async def handle_DATA(self, _server, _session, envelope):  # noqa: N802
         self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
         return "250 OK"
+
+
+class RecipientRefuser:
+    async def handle_RCPT(self, _server, _session, _envelope, address, _options):  # noqa: N802
+        return f"550 <{address}>: no such mailbox"
+
+
+class MessageRefuser:
+    async def handle_DATA(self, _server, _session, envelope):  # noqa: N802
+        return f"550 <{envelope.rcpt_tos[0]}>: mailbox is full"
 
 
 @pytest.fixture
@@ -73,3 +84,17 @@ def test_email_is_sent_after_an_smtp_outage(guest, member, run_jobs, smtp_server
     run_jobs()
 
     assert len(smtp_server.handler.messages) == 1
+
+
+@pytest.mark.parametrize("handler", [RecipientRefuser(), MessageRefuser()])
+def test_traceback_of_a_refused_email_omits_the_address(
+    guest, member, run_jobs, smtp_server, handler
+):
+    smtp_server.handler = handler
+    smtp_server.start()
+    guest.post("/auth/forgot", json={"email": EMAIL})
+
+    with pytest.raises(MailError, match="550") as raised:
+        run_jobs()
+
+    assert EMAIL not in "".join(traceback.format_exception(raised.value))

@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 import time_machine
 from flask_jwt_extended import create_refresh_token, decode_token
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from basta.accounts.sessions import revoke_user_sessions
 from basta.accounts.sockets import close_expired_sockets
@@ -45,6 +46,19 @@ def test_revoking_a_session_closes_its_socket(seller, open_session):
 
 def test_socket_closes_when_its_access_token_expires(app, seller):
     socket = seller.connect_socket()
+
+    with time_machine.travel(get_current_time() + timedelta(minutes=16)), app.app_context():
+        close_expired_sockets()
+
+    assert not socket.is_connected()
+
+
+def test_expired_socket_closes_while_the_connection_pool_is_exhausted(app, seller, monkeypatch):
+    def raise_pool_timeout():
+        raise PoolTimeoutError
+
+    socket = seller.connect_socket()
+    monkeypatch.setattr("basta.core.database.get_engine", raise_pool_timeout)
 
     with time_machine.travel(get_current_time() + timedelta(minutes=16)), app.app_context():
         close_expired_sockets()

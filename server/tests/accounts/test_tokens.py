@@ -1,11 +1,12 @@
-from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
+from functools import partial
 
 import time_machine
 
 from basta.core.clock import get_current_time
 from tests.support.accounts import post_with_token
 from tests.support.members import Member
+from tests.support.requests import run_concurrently
 
 
 def refresh_tokens(guest, tokens):
@@ -43,10 +44,9 @@ def test_lost_refresh_response_yields_the_same_successor(guest, registration):
 
 
 def test_simultaneous_refreshes_share_one_successor(app, registration):
-    with ThreadPoolExecutor(5) as executor:
-        responses = executor.map(
-            lambda _: refresh_tokens(app.test_client(), registration), range(5)
-        )
+    responses = run_concurrently(
+        *(partial(refresh_tokens, app.test_client(), registration) for _ in range(5))
+    )
 
     assert len({response.json["refreshToken"] for response in responses}) == 1
 

@@ -1,4 +1,4 @@
-from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 from uuid import uuid4
 
 import pytest
@@ -6,6 +6,7 @@ import pytest
 from basta.chat.conversations import NEW_CONVERSATION_LIMIT
 from basta.core.rate_limits import consume_rate_limit
 from tests.support.chat import ChatClient
+from tests.support.requests import run_concurrently
 
 
 def open_conversation(member, listing):
@@ -27,8 +28,7 @@ def test_opening_again_returns_the_same_conversation(buyer, listing, conversatio
 
 
 def test_ten_simultaneous_opens_create_one_conversation(buyer, listing):
-    with ThreadPoolExecutor(10) as executor:
-        responses = list(executor.map(open_conversation, [buyer] * 10, [listing] * 10))
+    responses = run_concurrently(*[partial(open_conversation, buyer, listing)] * 10)
 
     assert {response.json["id"] for response in responses} == set(list_conversation_ids(buyer))
     assert len(list_conversation_ids(buyer)) == 1
@@ -140,3 +140,30 @@ def test_another_member_lists_no_conversation(stranger, buyer_chat):
     buyer_chat.send_text()
 
     assert list_conversation_ids(stranger) == []
+
+
+def test_conversation_has_the_text_and_time_of_its_last_message(buyer_chat):
+    ack = buyer_chat.send_text("Hello")
+
+    conversation = buyer_chat.get_conversation()
+    assert (conversation["lastMessageText"], conversation["lastMessageAt"]) == (
+        "Hello",
+        ack["sentAt"],
+    )
+
+
+def test_conversation_has_the_unread_count_of_each_member(buyer_chat):
+    buyer_chat.send_text()
+
+    conversation = buyer_chat.get_conversation()
+    assert (conversation["unreadBySeller"], conversation["unreadByBuyer"]) == (1, 0)
+
+
+def test_unread_count_reveals_no_reading_across_a_block(buyer_chat, seller_chat, create_block):
+    buyer_chat.send_text()
+    create_block(seller_chat.member, buyer_chat.member)
+    expected_conversation = buyer_chat.get_conversation()
+
+    seller_chat.emit("message:read")
+
+    assert buyer_chat.get_conversation() == expected_conversation

@@ -9,7 +9,6 @@ from sqlalchemy.orm import Session
 from basta.accounts.models import User
 from basta.chat.messages import MESSAGE_LIMIT, send_message
 from basta.chat.schemas import SendMessageRequest
-from basta.core.clock import get_current_time
 from basta.core.rate_limits import consume_rate_limit
 from tests.support.chat import ChatClient
 
@@ -183,9 +182,8 @@ def test_blocker_cannot_send_either(seller, buyer, seller_chat, create_block):
     assert seller_chat.send_text()["code"] == "member_blocked"
 
 
-def test_suspended_member_receives_no_message(seller, buyer_chat, open_session):
-    with open_session() as session:
-        session.get(User, seller.user_id).suspended_at = get_current_time()
+def test_suspended_member_receives_no_message(seller, buyer_chat, suspend_member):
+    suspend_member(seller)
 
     assert buyer_chat.send_text()["code"] == "member_unavailable"
 

@@ -133,3 +133,17 @@ def test_old_job_is_discarded_only_if_it_kept_failing(
         job_outbox.discard_expired_jobs(session)
 
     assert len(get_job_ids()) == expected_job_count
+
+
+@pytest.mark.parametrize(("elapsed_minutes", "expected_count"), [(9, 0), (11, 1)])
+def test_scheduled_job_is_published_after_its_delay(
+    open_session, published_job_ids, elapsed_minutes, expected_count
+):
+    with open_session() as session:
+        job_outbox.schedule_job(session, timedelta(minutes=10), record_value, 1)
+
+    later_time = get_current_time() + timedelta(minutes=elapsed_minutes)
+    with time_machine.travel(later_time), open_session() as session:
+        job_outbox.retry_pending_jobs(session)
+
+    assert len(published_job_ids) == expected_count

@@ -1,11 +1,6 @@
-from uuid import uuid4
-
 import pytest
 
-
-@pytest.fixture
-def listing(seller, create_listing):
-    return create_listing(seller)
+from tests.support.chat import ChatClient
 
 
 @pytest.fixture
@@ -14,15 +9,7 @@ def start_chat(create_conversation):
 
     def start(member, listing):
         conversation = create_conversation(member, listing)
-        member.connect_socket().emit(
-            "message:send",
-            {
-                "clientId": uuid4().hex,
-                "conversationId": conversation["id"],
-                "kind": "text",
-                "text": "Is it available?",
-            },
-        )
+        ChatClient(member, conversation["id"]).send_text()
         return conversation
 
     return start

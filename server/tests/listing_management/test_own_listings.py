@@ -67,3 +67,11 @@ def test_statement_count_is_constant(
         start_chat(create_member(), listing)
 
     assert count_statements(lambda: seller.get(path)) == initial_count
+
+
+def test_contacts_omit_suspended_members(seller, buyer, listing, start_chat, suspend_member):
+    start_chat(buyer, listing)
+
+    suspend_member(buyer)
+
+    assert get_contact_ids(seller, listing) == []

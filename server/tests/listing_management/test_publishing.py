@@ -1,13 +1,14 @@
-from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 
 import pytest
 
 from tests.support.listings import browse_titles
 from tests.support.locations import AMMAN_LAT, AMMAN_LNG
+from tests.support.requests import run_concurrently
 
 
 @pytest.fixture
-def publish(seller, create_upload):
+def post_listing(seller, create_upload):
     body = {
         "title": "Blue reading chair",
         "category": "home",
@@ -19,26 +20,26 @@ def publish(seller, create_upload):
     return lambda **fields: seller.post("/listings", json=body | fields)
 
 
-def test_new_listing_is_active(publish):
-    response = publish()
+def test_new_listing_is_active(post_listing):
+    response = post_listing()
 
     assert (response.status_code, response.json["status"]) == (201, "active")
 
 
-def test_photos_keep_their_order(publish, seller, create_upload):
+def test_photos_keep_their_order(post_listing, seller, create_upload):
     photo_urls = [create_upload(seller) for _ in range(6)]
 
-    assert publish(photoUrls=photo_urls).json["photoUrls"] == photo_urls
+    assert post_listing(photoUrls=photo_urls).json["photoUrls"] == photo_urls
 
 
-def test_point_defaults_to_the_home(publish):
-    listing = publish().json
+def test_point_defaults_to_the_home(post_listing):
+    listing = post_listing().json
 
     assert (listing["lat"], listing["lng"]) == (AMMAN_LAT, AMMAN_LNG)
 
 
-def test_currency_defaults_to_that_of_the_point(publish):
-    assert publish(lat=30.04, lng=31.24).json["currency"] == "EGP"
+def test_currency_defaults_to_that_of_the_point(post_listing):
+    assert post_listing(lat=30.04, lng=31.24).json["currency"] == "EGP"
 
 
 @pytest.mark.parametrize(
@@ -51,8 +52,8 @@ def test_currency_defaults_to_that_of_the_point(publish):
         {"priceMinor": 25_000_000_000, "currency": "IQD"},
     ],
 )
-def test_valid_value_is_stored_unchanged(publish, seller, fields):
-    listing = seller.get(f"/listings/{publish(**fields).json['id']}").json
+def test_valid_value_is_stored_unchanged(post_listing, seller, fields):
+    listing = seller.get(f"/listings/{post_listing(**fields).json['id']}").json
 
     assert {name: listing[name] for name in fields} == fields
 
@@ -78,51 +79,50 @@ def test_valid_value_is_stored_unchanged(publish, seller, fields):
         ({"lng": 35}, {"lat": "required"}),
     ],
 )
-def test_invalid_field_is_named(publish, fields, expected_errors):
-    response = publish(**fields)
+def test_invalid_field_is_named(post_listing, fields, expected_errors):
+    response = post_listing(**fields)
 
     assert (response.status_code, response.json["fieldErrors"]) == (422, expected_errors)
 
 
-def test_exchange_listing_has_no_price(publish):
-    assert publish(type="exchange", wants="A lamp", priceMinor=5).json["priceMinor"] is None
+def test_exchange_listing_has_no_price(post_listing):
+    assert post_listing(type="exchange", wants="A lamp", priceMinor=5).json["priceMinor"] is None
 
 
-def test_sale_listing_has_no_wants(publish):
-    assert publish(type="sale", wants="A lamp").json["wants"] is None
+def test_sale_listing_has_no_wants(post_listing):
+    assert post_listing(type="sale", wants="A lamp").json["wants"] is None
 
 
-def test_photo_of_another_member_is_refused(publish, buyer, create_upload):
-    response = publish(photoUrls=[create_upload(buyer)])
+def test_photo_of_another_member_is_refused(post_listing, buyer, create_upload):
+    response = post_listing(photoUrls=[create_upload(buyer)])
 
     assert response.json["fieldErrors"] == {"photoUrls": "upload_not_found"}
 
 
-def test_retry_returns_the_first_listing(publish):
-    listing = publish(clientId="draft-1").json
+def test_retry_returns_the_first_listing(post_listing):
+    listing = post_listing(clientId="draft-1").json
 
-    response = publish(clientId="draft-1")
+    response = post_listing(clientId="draft-1")
 
     assert (response.status_code, response.json) == (200, listing)
 
 
-def test_simultaneous_retries_create_one_listing(publish, seller):
-    with ThreadPoolExecutor(5) as executor:
-        responses = list(executor.map(lambda _: publish(clientId="draft-1"), range(5)))
+def test_simultaneous_retries_create_one_listing(post_listing, seller):
+    responses = run_concurrently(*[partial(post_listing, clientId="draft-1")] * 5)
 
     assert sorted(response.status_code for response in responses) == [200, 200, 200, 200, 201]
     assert len(browse_titles(seller)) == 1
 
 
-def test_client_id_is_scoped_to_its_member(publish, buyer, create_listing):
+def test_client_id_is_scoped_to_its_member(post_listing, buyer, create_listing):
     create_listing(buyer, clientId="draft-1")
 
-    assert publish(clientId="draft-1").status_code == 201
+    assert post_listing(clientId="draft-1").status_code == 201
 
 
-def test_101st_listing_of_a_day_is_refused(publish):
-    assert {publish().status_code for _ in range(100)} == {201}
+def test_101st_listing_of_a_day_is_refused(post_listing):
+    assert {post_listing().status_code for _ in range(100)} == {201}
 
-    response = publish()
+    response = post_listing()
 
     assert (response.status_code, response.json["code"]) == (429, "listing_limit_reached")

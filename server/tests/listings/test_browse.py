@@ -1,7 +1,5 @@
 import pytest
 
-from basta.accounts.models import User
-from basta.core.clock import get_current_time
 from tests.support.listings import browse_listings, browse_titles, patch_listing
 from tests.support.locations import AMMAN_LNG, get_latitude_north_of_amman
 
@@ -58,15 +56,14 @@ def test_block_hides_listings_in_both_directions(seller, buyer, create_listing, 
     assert (browse_titles(seller), browse_titles(buyer)) == (["Of the seller"], ["Of the buyer"])
 
 
-def test_listing_of_a_suspended_member_is_hidden(seller, buyer, create_listing, open_session):
+def test_listing_of_a_suspended_member_is_hidden(seller, buyer, create_listing, suspend_member):
     create_listing(seller)
-    with open_session() as session:
-        session.get(User, seller.user_id).suspended_at = get_current_time()
+    suspend_member(seller)
 
     assert browse_titles(buyer) == []
 
 
-def test_category_filter(seller, buyer, create_listing):
+def test_category_filter_selects_one_category(seller, buyer, create_listing):
     create_listing(seller, title="Chair", category="home")
     create_listing(seller, title="Tyre", category="vehicles-parts")
 
@@ -77,7 +74,9 @@ def test_category_filter(seller, buyer, create_listing):
     ("type_filter", "expected_titles"),
     [("sale", ["both", "sale"]), ("exchange", ["both", "exchange"]), ("both", ["both"])],
 )
-def test_type_filter(seller, buyer, create_listing, type_filter, expected_titles):
+def test_type_filter_includes_listings_of_both_types(
+    seller, buyer, create_listing, type_filter, expected_titles
+):
     for listing_type in ("sale", "exchange", "both"):
         create_listing(seller, title=listing_type, type=listing_type)
 

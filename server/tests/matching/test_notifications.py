@@ -2,9 +2,12 @@ import pytest
 from sqlalchemy import select
 
 from basta.accounts.models import User
+from basta.core.job_outbox import Job
+from basta.matching import tasks
 from basta.matching.erasure import erase_member_data
 from basta.matching.models import NotifiedMatch
 from tests.support.listings import patch_listing
+from tests.support.notifications import get_notification_target_ids
 
 pytestmark = pytest.mark.usefixtures("camera")
 
@@ -13,8 +16,7 @@ pytestmark = pytest.mark.usefixtures("camera")
 def get_notified_ids(run_jobs):
     def get_ids(member):
         run_jobs()
-        items = member.get("/notifications").json["items"]
-        return [item["targetId"] for item in items if item["kind"] == "match"]
+        return get_notification_target_ids(member, "match")
 
     return get_ids
 
@@ -89,3 +91,24 @@ def test_erasure_deletes_the_records_of_both_sides(seller, create_swap, run_jobs
         assert len(session.scalars(select(NotifiedMatch)).all()) == 2
         erase_member_data(session, session.get(User, seller.user_id))
         assert session.scalars(select(NotifiedMatch)).all() == []
+
+
+def test_edit_that_changes_nothing_enqueues_no_job(buyer, camera, run_jobs, open_session):
+    run_jobs()
+
+    patch_listing(buyer, camera, title=camera["title"])
+
+    with open_session() as session:
+        assert session.scalars(select(Job)).all() == []
+
+
+def test_only_the_newest_candidates_are_tested(
+    seller, buyer, stranger, create_swap, run_jobs, get_notified_ids, monkeypatch
+):
+    monkeypatch.setattr(tasks, "MAX_CANDIDATE_COUNT", 1)
+    newer_camera = create_swap(stranger, "Canon camera", "chair")
+    run_jobs()
+
+    create_swap(seller, "Chair", "camera")
+
+    assert (get_notified_ids(buyer), get_notified_ids(stranger)) == ([], [newer_camera["id"]])

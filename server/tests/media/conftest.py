@@ -2,7 +2,7 @@ from io import BytesIO
 
 import pytest
 
-from tests.media.images import draw_quadrants, encode_image
+from tests.support.media import draw_quadrants, encode_image
 
 
 @pytest.fixture

@@ -4,7 +4,7 @@ import pytest
 from PIL import ExifTags, Image
 
 from basta.media.images import CorruptImageError, process_image
-from tests.media.images import (
+from tests.support.media import (
     BLUE,
     QUADRANT_COLORS,
     RED,

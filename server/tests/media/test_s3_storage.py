@@ -8,7 +8,7 @@ from pydantic import SecretStr
 
 from basta.core.storage import create_storage
 from basta.media.erasure import erase_member_data
-from tests.media.images import decode_image
+from tests.support.media import decode_image
 
 
 @pytest.fixture(scope="module")

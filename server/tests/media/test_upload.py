@@ -4,10 +4,10 @@ from PIL import Image
 from sqlalchemy import func, select
 
 from basta.core.rate_limits import RateLimit
-from basta.core.storage import DiskStorage
+from basta.core.storage import DiskStorage, StorageError
 from basta.media import service
 from basta.media.models import Upload
-from tests.media.images import decode_image, draw_quadrants, encode_image
+from tests.support.media import decode_image, draw_quadrants, encode_image
 
 JPEG = encode_image(draw_quadrants((800, 600)))
 SVG = b'<svg xmlns="http://www.w3.org/2000/svg" width="10" height="10"/>'
@@ -90,3 +90,21 @@ def test_storage_failure_is_a_503_and_stores_no_row(
     assert (response.status_code, response.json["code"]) == (503, "service_unavailable")
     with open_session() as session:
         assert session.scalar(select(func.count(Upload.id))) == 0
+
+
+def test_files_of_a_failed_upload_are_deleted(
+    post_file, seller, dependencies, run_jobs, list_stored_files, monkeypatch
+):
+    save_file = dependencies.storage.save_file
+
+    def save_file_and_fail(key, content):
+        save_file(key, content)
+        raise StorageError
+
+    monkeypatch.setattr(dependencies.storage, "save_file", save_file_and_fail)
+    post_file(seller)
+    assert len(list_stored_files()) == 1
+
+    run_jobs()
+
+    assert list_stored_files() == []

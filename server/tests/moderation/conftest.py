@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.chat_fixtures import *  # noqa: F403
+from tests.support.moderation import post_report
 
 
 @pytest.fixture
@@ -13,8 +13,7 @@ def create_report():
     """Reports a target, and returns the report's path for moderators."""
 
     def create(reporter, target_type, target_id):
-        body = {"targetType": target_type, "targetId": target_id, "reason": "scam"}
-        response = reporter.post("/reports", json=body)
+        response = post_report(reporter, target_type, target_id)
         assert response.status_code == 201, response.json
         return f"/moderation/reports/{response.json['id']}"
 

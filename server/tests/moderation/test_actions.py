@@ -1,6 +1,10 @@
-from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 
 import pytest
+
+from tests.support.accounts import EMAIL, PASSWORD, post_registration
+from tests.support.offers import get_offer, make_offer
+from tests.support.requests import run_concurrently
 
 ACTIONS = ["dismiss", "remove-content", "suspend-member"]
 
@@ -43,8 +47,7 @@ def test_action_closes_the_report(moderator, listing_report, action, status):
 
 @pytest.mark.parametrize("action", ACTIONS)
 def test_simultaneous_actions_take_effect_once(moderator, listing_report, action):
-    with ThreadPoolExecutor(4) as executor:
-        responses = list(executor.map(moderator.post, [f"{listing_report}/{action}"] * 4))
+    responses = run_concurrently(*[partial(moderator.post, f"{listing_report}/{action}")] * 4)
 
     assert sorted(response.status_code for response in responses) == [200, 409, 409, 409]
     assert len(list_items(moderator, "/moderation/audit-log")) == 1
@@ -208,3 +211,41 @@ def test_list_statement_count_is_constant(
         suspend_new_member()
 
     assert count_statements(lambda: moderator.get(f"/moderation/{path}")) == initial_count
+
+
+def test_removed_listing_loses_its_photo_in_an_open_conversation(
+    moderator, buyer_chat, listing_report
+):
+    moderator.post(f"{listing_report}/remove-content")
+
+    assert [event["listing"]["photo"] for event in buyer_chat.get_payloads("listing:update")] == [
+        None
+    ]
+
+
+def test_removed_listing_loses_its_photo_in_offers(moderator, buyer, conversation, listing_report):
+    offer = make_offer(buyer, conversation)
+
+    moderator.post(f"{listing_report}/remove-content")
+
+    assert get_offer(buyer, offer)["sellerItem"]["photo"] is None
+
+
+def test_listing_that_its_owner_archived_loses_its_photo(
+    moderator, seller, listing, buyer_chat, listing_report
+):
+    seller.delete(f"/listings/{listing['id']}")
+
+    moderator.post(f"{listing_report}/remove-content")
+
+    assert buyer_chat.get_payloads("listing:update")[-1]["listing"]["photo"] is None
+
+
+def test_lifting_the_suspension_of_a_deleted_member_lets_the_address_register(
+    guest, moderator, suspended_member
+):
+    guest.post("/delete-account", data={"email": EMAIL, "password": PASSWORD})
+
+    moderator.delete(f"/moderation/suspensions/{suspended_member.id}")
+
+    assert post_registration(guest).status_code == 201

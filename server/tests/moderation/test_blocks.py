@@ -2,9 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-
-def block_member(blocker, blocked):
-    return blocker.post("/blocks", json={"userId": blocked.id})
+from tests.support.moderation import block_member
 
 
 def list_blocked_ids(member):

@@ -1,5 +1,5 @@
-from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
+from functools import partial
 from uuid import uuid4
 
 import pytest
@@ -9,11 +9,8 @@ from basta.accounts.models import User
 from basta.core.clock import get_current_time
 from basta.moderation.erasure import erase_member_data
 from basta.moderation.tasks import delete_expired_snapshots
-
-
-def post_report(member, target_type, target_id, **fields):
-    body = {"targetType": target_type, "targetId": target_id, "reason": "scam"}
-    return member.post("/reports", json=body | fields)
+from tests.support.moderation import post_report
+from tests.support.requests import run_concurrently
 
 
 def test_moderator_sees_who_reported_whom_and_why(moderator, buyer, seller):
@@ -58,8 +55,7 @@ def test_another_member_cannot_report_a_private_message(stranger, buyer_chat):
 
 
 def test_simultaneous_repeats_create_one_report(buyer, seller):
-    with ThreadPoolExecutor(5) as executor:
-        responses = list(executor.map(lambda _: post_report(buyer, "user", seller.id), range(5)))
+    responses = run_concurrently(*[partial(post_report, buyer, "user", seller.id)] * 5)
 
     assert len({response.json["id"] for response in responses}) == 1
 
@@ -154,3 +150,7 @@ def test_erasure_removes_photos_pins_and_the_name_from_snapshots(
     assert [(item["photos"], item["lat"], item["title"]) for item in snapshots] == [
         ([], None, None)
     ] * 3
+
+
+def test_receipt_names_the_reporter(buyer, seller):
+    assert post_report(buyer, "user", seller.id).json["reporterId"] == buyer.id

@@ -11,6 +11,7 @@ from basta.notifications.erasure import erase_member_data
 from basta.notifications.models import NotificationKind
 from basta.notifications.service import notify_member
 from basta.notifications.tasks import delete_expired_notifications
+from tests.support.notifications import list_notifications
 
 
 @pytest.fixture
@@ -40,10 +41,6 @@ def set_preference(buyer, open_session):
             setattr(session.get(Preferences, buyer.user_id), name, value)
 
     return set_value
-
-
-def list_notifications(member):
-    return member.get("/notifications").json["items"]
 
 
 def get_unread_count(member):
@@ -178,3 +175,7 @@ def test_erasure_deletes_the_members_notifications(buyer, notify_buyer, open_ses
         erase_member_data(session, session.get(User, buyer.user_id))
 
     assert list_notifications(buyer) == []
+
+
+def test_notification_names_its_recipient(buyer, notify_buyer):
+    assert notify_buyer()["userId"] == buyer.id

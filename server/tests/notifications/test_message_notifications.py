@@ -1,8 +1,5 @@
 from basta.accounts.models import Preferences
-
-
-def list_notifications(member):
-    return member.get("/notifications").json["items"]
+from tests.support.notifications import list_notifications
 
 
 def test_message_notifies_the_recipient(seller, buyer_chat, seller_chat, run_jobs):

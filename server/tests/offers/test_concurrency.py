@@ -7,18 +7,17 @@ import pytest
 
 from basta.listings.status import lock_listings
 from basta.offers import locking
+from tests.support.listings import get_listing_status, patch_listing
 from tests.support.offers import (
     accept_offer,
     assert_offer_invariants,
-    get_listing_status,
     get_offer,
     make_offer,
-    patch_listing,
     post_counter,
     post_decision,
     post_offer,
-    run_concurrently,
 )
+from tests.support.requests import run_concurrently
 
 repeat_race = pytest.mark.usefixtures("race_number")
 

@@ -5,15 +5,10 @@ from sqlalchemy import update
 from sqlalchemy.exc import IntegrityError
 
 from basta.offers.models import Offer
-from tests.support.offers import (
-    accept_offer,
-    get_listing_status,
-    get_notification_kinds,
-    get_offer,
-    get_refusal,
-    make_offer,
-    post_decision,
-)
+from tests.support.listings import get_listing_status
+from tests.support.notifications import get_notification_kinds
+from tests.support.offers import accept_offer, get_offer, make_offer, post_decision
+from tests.support.requests import get_refusal
 
 DECISIONS = [
     ("seller", "accept", "accepted"),

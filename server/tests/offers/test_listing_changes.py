@@ -1,15 +1,9 @@
 import pytest
 
-from tests.support.offers import (
-    accept_offer,
-    get_listing_status,
-    get_notification_kinds,
-    get_offer,
-    get_refusal,
-    make_offer,
-    post_decision,
-    update_listing,
-)
+from tests.support.listings import get_listing_status, update_listing
+from tests.support.notifications import get_notification_kinds
+from tests.support.offers import accept_offer, get_offer, make_offer, post_decision
+from tests.support.requests import get_refusal
 
 
 def get_outcome(member, offer):

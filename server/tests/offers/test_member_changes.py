@@ -1,15 +1,9 @@
 from basta.accounts.models import User
 from basta.offers.erasure import erase_member_data
-from tests.support.offers import (
-    get_listing_status,
-    get_notification_kinds,
-    get_offer,
-    make_offer,
-)
-
-
-def block_member(blocker, blocked):
-    assert blocker.post("/blocks", json={"userId": blocked.id}).status_code < 300
+from tests.support.listings import get_listing_status
+from tests.support.moderation import block_member
+from tests.support.notifications import get_notification_kinds
+from tests.support.offers import get_offer, make_offer
 
 
 def erase_offers(open_session, member):

@@ -2,16 +2,10 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.offers import (
-    get_notification_kinds,
-    get_offer,
-    get_refusal,
-    make_offer,
-    post_counter,
-    post_decision,
-    post_offer,
-    update_listing,
-)
+from tests.support.listings import update_listing
+from tests.support.notifications import get_notification_kinds
+from tests.support.offers import get_offer, make_offer, post_counter, post_decision, post_offer
+from tests.support.requests import get_refusal
 
 
 def test_price_offer_is_pending_with_its_amount(buyer, conversation):

@@ -14,13 +14,8 @@ from hypothesis.stateful import (
 from sqlalchemy import select
 
 from basta.offers.models import Offer
-from tests.support.offers import (
-    assert_offer_invariants,
-    patch_listing,
-    post_counter,
-    post_decision,
-    post_offer,
-)
+from tests.support.listings import patch_listing
+from tests.support.offers import assert_offer_invariants, post_counter, post_decision, post_offer
 
 MEMBER_COUNT = 3
 LISTINGS_PER_MEMBER = 2

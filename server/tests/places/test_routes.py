@@ -56,3 +56,10 @@ def test_country_view_spans_the_country_of_the_time_zone(seller):
 
     assert country["largestPlace"]["countryCode"] == "SA"
     assert 1500 < country["spanKm"] < 2500
+
+
+@pytest.mark.parametrize("q", ["القدس", "East Jerusalem", "Katzrin"])
+def test_disputed_place_has_no_country_name(seller, q):
+    place = seller.get("/places", query_string={"q": q}).json["items"][0]
+
+    assert (place["countryName"], place["countryNameAr"]) == ("", "")

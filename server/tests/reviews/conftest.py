@@ -1,7 +1,8 @@
 import pytest
 
 from tests.support.deals import get_deal
-from tests.support.offers import accept_offer, make_offer, update_listing
+from tests.support.listings import update_listing
+from tests.support.offers import accept_offer, make_offer
 
 
 @pytest.fixture

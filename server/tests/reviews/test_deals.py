@@ -1,14 +1,10 @@
 import pytest
 
 from tests.support.deals import get_deal, get_profile
-from tests.support.offers import (
-    accept_offer,
-    get_notification_kinds,
-    get_refusal,
-    make_offer,
-    post_decision,
-    update_listing,
-)
+from tests.support.listings import update_listing
+from tests.support.notifications import get_notification_kinds
+from tests.support.offers import accept_offer, make_offer, post_decision
+from tests.support.requests import get_refusal
 
 
 @pytest.fixture

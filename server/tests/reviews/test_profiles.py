@@ -1,9 +1,9 @@
 import pytest
 
-from basta.accounts.models import User
 from basta.core.clock import get_current_time
 from tests.support.deals import get_profile, get_reviews, post_review
-from tests.support.offers import get_refusal, update_listing
+from tests.support.listings import update_listing
+from tests.support.requests import get_refusal
 
 each_profile_path = pytest.mark.parametrize("suffix", ["", "/listings", "/reviews"])
 
@@ -62,11 +62,10 @@ def test_review_by_a_blocked_member_is_hidden(seller, buyer, stranger, deal, cre
     assert get_reviews(stranger, seller) == []
 
 
-def test_review_by_a_suspended_member_is_hidden(seller, buyer, stranger, deal, open_session):
+def test_review_by_a_suspended_member_is_hidden(seller, buyer, stranger, deal, suspend_member):
     post_review(buyer, deal)
 
-    with open_session() as session:
-        session.get(User, buyer.user_id).suspended_at = get_current_time()
+    suspend_member(buyer)
 
     assert get_reviews(stranger, seller) == []
 

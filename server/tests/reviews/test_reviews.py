@@ -6,7 +6,8 @@ from basta.accounts.models import User
 from basta.core.clock import get_current_time
 from basta.reviews.erasure import erase_member_data
 from tests.support.deals import get_deal, get_profile, get_reviews, post_review
-from tests.support.offers import get_notification_kinds, get_refusal, run_concurrently
+from tests.support.notifications import get_notification_kinds, list_notifications
+from tests.support.requests import get_refusal, run_concurrently
 
 
 def get_rating(viewer, member):
@@ -145,3 +146,11 @@ def test_erasure_removes_received_reviews(seller, buyer, deal, open_session):
 
     assert get_rating(buyer, seller) == (None, 0)
     assert get_reviews(buyer, seller) == []
+
+
+def test_review_notification_names_the_listing(seller, buyer, deal, run_jobs):
+    post_review(buyer, deal)
+    run_jobs()
+
+    [notification] = (item for item in list_notifications(seller) if item["title"] == "New review")
+    assert "Blue reading chair" in notification["body"]

@@ -6,14 +6,14 @@ from sqlalchemy import update
 from basta.saved_searches.models import SavedSearch
 from tests.support.listings import browse_titles, patch_listing
 from tests.support.locations import AMMAN_LNG, get_latitude_north_of_amman
+from tests.support.notifications import get_notification_target_ids
 
 
 @pytest.fixture
 def get_alerted_ids(run_jobs):
     def get_ids(member):
         run_jobs()
-        items = member.get("/notifications").json["items"]
-        return [item["targetId"] for item in items if item["kind"] == "saved_search"]
+        return get_notification_target_ids(member, "saved_search")
 
     return get_ids
 

@@ -33,3 +33,12 @@ def browse_titles(member, **parameters):
 
 def patch_listing(member, listing, **fields):
     return member.patch(f"/listings/{listing['id']}", json=fields)
+
+
+def update_listing(owner, listing, **fields):
+    response = patch_listing(owner, listing, **fields)
+    assert response.status_code == 200, response.json
+
+
+def get_listing_status(owner, listing):
+    return owner.get(f"/listings/{listing['id']}").json["status"]

@@ -1,7 +1,5 @@
 """Requests and checks that the offer and review tests share."""
 
-from concurrent.futures import ThreadPoolExecutor
-from threading import Barrier
 from uuid import uuid4
 
 from sqlalchemy import select
@@ -48,39 +46,6 @@ def accept_offer(member, offer):
 
 def get_offer(member, offer):
     return member.get(f"/offers/{offer['id']}").json
-
-
-def patch_listing(owner, listing, **fields):
-    return owner.patch(f"/listings/{listing['id']}", json=fields)
-
-
-def update_listing(owner, listing, **fields):
-    response = patch_listing(owner, listing, **fields)
-    assert response.status_code == 200, response.json
-
-
-def get_listing_status(owner, listing):
-    return owner.get(f"/listings/{listing['id']}").json["status"]
-
-
-def get_notification_kinds(member):
-    return [item["kind"] for item in member.get("/notifications").json["items"]]
-
-
-def get_refusal(response):
-    return response.status_code, response.json["code"]
-
-
-def run_concurrently(*actions):
-    """Start every action at the same moment in its own thread, and return their results."""
-    barrier = Barrier(len(actions))
-
-    def run_action(action):
-        barrier.wait(timeout=30)
-        return action()
-
-    with ThreadPoolExecutor(len(actions)) as executor:
-        return list(executor.map(run_action, actions))
 
 
 def assert_offer_invariants(session):

@@ -44,3 +44,8 @@ def build_swapped_icc_profile() -> bytes:
     profile = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
     swapped = profile.replace(b"rXYZ", b"tXYZ").replace(b"bXYZ", b"rXYZ").replace(b"tXYZ", b"bXYZ")
     return swapped.replace("sRGB".encode("utf-16-be"), "sBGR".encode("utf-16-be"))
+
+
+def upload_photo(member, purpose):
+    form = {"purpose": purpose, "file": (BytesIO(encode_image(draw_quadrants())), "photo.jpg")}
+    return member.post("/media", data=form).json["url"]
