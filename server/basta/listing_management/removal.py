@@ -10,7 +10,7 @@ from basta.listing_management.access import check_ownership
 from basta.listing_management.content import replace_photos
 from basta.listings.models import Listing
 from basta.listings.status import set_listing_status
-from basta.offers.listing_changes import handle_listing_change, remove_snapshot_photos
+from basta.offers.listing_changes import handle_listing_change, replace_offer_snapshots
 from basta.offers.locking import lock_listing_for_change
 from basta.offers.queries import is_listing_referenced
 
@@ -34,14 +34,16 @@ def remove_listing(session: Session, listing_id: UUID) -> None:
         session.flush()
 
 
-def remove_listing_content(session: Session, listing_id: UUID) -> None:
-    """Remove the listing, and the photos and description that an archived one would still show."""
+def remove_listing_content(session: Session, listing_id: UUID, replacement_title: str) -> None:
+    """Remove the listing, and the text and photos that an archived one would still show."""
     listing = lock_listing_for_change(session, listing_id)
     if listing is None:
         return
-    listing.description = ""
+    listing.title, listing.description = replacement_title, ""
+    if listing.wants is not None:
+        listing.wants = ""
     replace_photos(session, listing, [])
-    remove_snapshot_photos(session, listing_id)
+    replace_offer_snapshots(session, listing)
     if listing.status == "archived":
         announce_listing_change(session, listing, "archived")
     else:

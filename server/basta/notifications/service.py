@@ -1,9 +1,10 @@
 """Creates notifications for the other features."""
 
+from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete
+from sqlalchemy import delete, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session, joinedload
 
@@ -104,6 +105,31 @@ def delete_message_notification(session: Session, user_id: UUID, conversation_id
             Notification.target_id == conversation_id,
             IS_MESSAGE_KIND,
         )
+    )
+
+
+def replace_listing_title(
+    session: Session,
+    *,
+    target_ids: Collection[UUID],
+    owner_id: UUID,
+    title: str,
+    replacement_title: str,
+) -> None:
+    """Replace a title in the notifications about `target_ids`, and in others' swap matches."""
+    session.execute(
+        update(Notification)
+        .where(Notification.target_id.in_(target_ids), Notification.kind != "message")
+        .values(subject=replacement_title)
+    )
+    session.execute(
+        update(Notification)
+        .where(
+            Notification.kind == "match",
+            Notification.actor_id == owner_id,
+            Notification.body == title,
+        )
+        .values(body=replacement_title)
     )
 
 

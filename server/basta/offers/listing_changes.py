@@ -1,7 +1,6 @@
 """What happens to offers when the owner changes a listing that is in them."""
 
 from typing import Literal
-from uuid import UUID
 
 from sqlalchemy.orm import Session
 
@@ -41,12 +40,12 @@ def handle_listing_change(session: Session, listing: Listing, change: ListingCha
             announce_offer(session, offer, listing.owner, "offer_cancelled")
 
 
-def remove_snapshot_photos(session: Session, listing_id: UUID) -> None:
-    """Remove the photo of a locked listing from every offer that contains it."""
-    for offer in lock_offers(session, Offer.items.any(OfferItem.listing_id == listing_id)):
+def replace_offer_snapshots(session: Session, listing: Listing) -> None:
+    """Give every offer that contains the locked `listing` its current title and no photo."""
+    for offer in lock_offers(session, Offer.items.any(OfferItem.listing_id == listing.id)):
         for item in offer.items:
-            if item.listing_id == listing_id:
-                item.photo = None
+            if item.listing_id == listing.id:
+                item.title, item.photo = listing.title, None
         offer.updated_at = get_current_time()
         emit_offer_update(session, offer)
     session.flush()

@@ -1,12 +1,9 @@
 import pytest
 
-from tests.support.accounts import build_member, post_registration
-
 
 @pytest.fixture
-def member(app, guest):
-    """A member with a password and a home in Amman."""
-    member = build_member(app, post_registration(guest, displayName="Zumurrud").json)
+def member(member):
+    """The member with a password, given a name and a home that are easy to search for."""
     home = {"homeLat": 31.9512345, "homeLng": 35.9254321, "homeLabel": "Behind the bakery"}
-    member.patch("/account", json=home)
+    member.patch("/account", json={"displayName": "Zumurrud", **home})
     return member

@@ -3,7 +3,8 @@ from functools import partial
 import pytest
 
 from tests.support.accounts import EMAIL, PASSWORD, post_registration
-from tests.support.offers import get_offer, make_offer
+from tests.support.notifications import get_notification_kinds
+from tests.support.offers import accept_offer, get_offer, make_offer
 from tests.support.requests import run_concurrently
 
 ACTIONS = ["dismiss", "remove-content", "suspend-member"]
@@ -249,3 +250,30 @@ def test_lifting_the_suspension_of_a_deleted_member_lets_the_address_register(
     moderator.delete(f"/moderation/suspensions/{suspended_member.id}")
 
     assert post_registration(guest).status_code == 201
+
+
+def test_text_of_a_removed_listing_is_in_no_response_to_another_member(
+    moderator, seller, buyer, create_listing, create_conversation, create_report, run_jobs
+):
+    buyer.post("/saved-searches", json={"q": "rifle"})
+    create_listing(buyer, type="exchange", title="Chair", wants="anything")
+    listing = create_listing(
+        seller, type="both", title="Rifle", description="Rifle, new", wants="A chair or a Rifle"
+    )
+    conversation = create_conversation(buyer, listing)
+    run_jobs()
+    accept_offer(seller, make_offer(buyer, conversation))
+    run_jobs()
+    assert {"match", "saved_search", "offer_accepted"} <= set(get_notification_kinds(buyer))
+    paths = [
+        "/notifications",
+        "/conversations",
+        f"/conversations/{conversation['id']}/offers",
+        f"/listings/{listing['id']}",
+    ]
+    assert all("Rifle" in buyer.get(path).text for path in paths)
+
+    moderator.post(f"{create_report(buyer, 'listing', listing['id'])}/remove-content")
+    run_jobs()
+
+    assert [path for path in paths if "Rifle" in buyer.get(path).text] == []
