@@ -26,11 +26,11 @@ const englishStrings = {
 
 const arabicStrings: typeof englishStrings = {
   CFBundleDisplayName: 'بسطة',
-  NSCameraUsageDescription: 'يستخدم «بسطة» الكاميرا لالتقاط صور لإعلاناتك ومحادثاتك وملفك الشخصي.',
+  NSCameraUsageDescription: 'تستخدم بسطة الكاميرا لالتقاط صور لإعلاناتك ومحادثاتك وملفك الشخصي.',
   NSLocationWhenInUseUsageDescription:
-    'يستخدم «بسطة» موقعك لعرض الأغراض القريبة منك، ولمشاركة مكان اللقاء عندما تختار ذلك.',
+    'تستخدم بسطة موقعك لعرض الأغراض القريبة منك، ولمشاركة مكان اللقاء عندما تختار ذلك.',
   NSPhotoLibraryUsageDescription:
-    'يستخدم «بسطة» الصور التي تختارها لإعلاناتك ومحادثاتك وملفك الشخصي.',
+    'تستخدم بسطة الصور التي تختارها لإعلاناتك ومحادثاتك وملفك الشخصي.',
 };
 
 /** These plugins stop a prebuild of a platform whose Firebase file is missing. */

@@ -48,8 +48,8 @@ test('a swap goes from a match to two reviews, in English and Arabic', async ({
     await arabic.getByRole('button', { name: /Omar.*غير مقروءة/ }).click();
     await getButton(arabic, 'عرض بديل').click();
     await arabic.getByRole('radio', { name: 'آخذ الفرق' }).click();
-    await arabic.getByRole('textbox', { name: 'المبلغ الذي تأخذه' }).fill('٢٥');
-    await getButton(arabic, 'أرسل العرض البديل').click();
+    await arabic.getByRole('textbox', { name: 'المبلغ لك' }).fill('٢٥');
+    await getButton(arabic, 'إرسال العرض البديل').click();
     await expect(english.getByText('Countered', { exact: true })).toBeVisible();
     await expect(english.getByText('Film camera + SAR 25')).toBeVisible();
   });
@@ -76,7 +76,7 @@ test('a swap goes from a match to two reviews, in English and Arabic', async ({
     await expect(english.getByTestId('deal-prompt')).toBeHidden();
     await arabic.getByRole('radio', { name: '٤ نجوم' }).click();
     await arabic.getByRole('textbox', { name: 'تعليق (اختياري)' }).fill('تعامل ممتاز');
-    await getButton(arabic, 'انشر التقييم').click();
+    await getButton(arabic, 'نشر التقييم').click();
     await expect(arabic.getByTestId('deal-prompt')).toBeHidden();
   });
 

@@ -8,14 +8,14 @@ test('a favorite from Browse is under Saved until it is removed', async ({
   await createListing(await createMember(), { title: 'Reading chair' });
   const page = await openApp('/', { member: await createMember({ displayName: 'Omar' }) });
 
-  await page.getByRole('button', { name: 'Add to favorites' }).click();
+  await page.getByRole('button', { name: 'Add to favourites' }).click();
   await page.getByRole('tab', { name: 'Profile' }).click();
   await page.getByRole('button', { name: 'Saved' }).click();
   await expect(page).toHaveURL('/saved');
   await expect(page.getByRole('button', { name: /Reading chair/ })).toBeVisible();
 
-  await page.getByRole('button', { name: 'Remove from favorites' }).click();
-  await expect(page.getByText('No favorites yet')).toBeVisible();
+  await page.getByRole('button', { name: 'Remove from favourites' }).click();
+  await expect(page.getByText('No favourites yet')).toBeVisible();
 });
 
 test('a saved search alerts its member to a new listing in the other language', async ({

@@ -57,7 +57,7 @@ TEXTS: dict[Language, PageText] = {
         ),
         email_label="البريد الإلكتروني",
         password_label="كلمة المرور",
-        submit_label="احذف حسابي",
+        submit_label="حذف حسابي",
         contact="نسيت كلمة المرور؟ أعد تعيينها من التطبيق، أو راسلنا على",
         wrong_credentials="البريد الإلكتروني أو كلمة المرور غير صحيحة.",
         too_many_attempts="محاولات خاطئة كثيرة. حاول بعد ربع ساعة.",

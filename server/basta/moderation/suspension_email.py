@@ -13,8 +13,8 @@ SUSPENDED_TEXTS: dict[Language, tuple[str, str]] = {
     "ar": (
         "تم إيقاف حسابك في بسطة",
         "أوقف أحد المشرفين حسابك بعد بلاغ عن مخالفة قواعد المجتمع. "
-        "لن تتمكن من تسجيل الدخول، وأُخفيت إعلاناتك.\n\n"
-        "إن كنت ترى أن في الأمر خطأ فراسلنا على {operator_email}\n",
+        "لا يمكنك تسجيل الدخول، وإعلاناتك مخفية.\n\n"
+        "إن رأيت في ذلك خطأ فراسلنا على {operator_email}\n",
     ),
 }
 LIFTED_TEXTS: dict[Language, tuple[str, str]] = {
@@ -23,7 +23,7 @@ LIFTED_TEXTS: dict[Language, tuple[str, str]] = {
         "Your suspension was lifted. You can sign in, and your listings are visible again.\n",
     ),
     "ar": (
-        "عاد حسابك في بسطة للعمل",
+        "أُعيد تفعيل حسابك في بسطة",
         "رُفع الإيقاف عن حسابك. يمكنك تسجيل الدخول، وعادت إعلاناتك للظهور.\n",
     ),
 }

@@ -47,7 +47,7 @@ it('stores the token at launch when the permission is granted', async () => {
 it('neither prompts nor registers at launch without the permission', async () => {
   const push = renderWithPermission('requestable');
 
-  await screen.findByText(/Alerts are off/);
+  await screen.findByText(/Notifications are off/);
 
   expect(push.requestPermission).not.toHaveBeenCalled();
   expect(push.register).not.toHaveBeenCalled();
@@ -55,7 +55,7 @@ it('neither prompts nor registers at launch without the permission', async () =>
 
 it('prompts at the first message, then stores the token', async () => {
   renderWithPermission('requestable');
-  await screen.findByText(/Alerts are off/);
+  await screen.findByText(/Notifications are off/);
 
   fireEvent.press(screen.getByText(/^Send$/i));
 
@@ -65,7 +65,7 @@ it('prompts at the first message, then stores the token', async () => {
 it('does not prompt at later messages after a refusal', async () => {
   const push = renderWithPermission('requestable');
   jest.mocked(push.requestPermission).mockResolvedValue('requestable');
-  await screen.findByText(/Alerts are off/);
+  await screen.findByText(/Notifications are off/);
   fireEvent.press(screen.getByText(/^Send$/i));
   await waitFor(() => expect(push.requestPermission).toHaveBeenCalled());
 
@@ -79,7 +79,7 @@ it('hides the banner once its button has obtained the permission', async () => {
 
   fireEvent.press(await screen.findByRole('button', { name: 'Turn on' }));
 
-  await waitFor(() => expect(screen.queryByText(/Alerts are off/)).not.toBeOnTheScreen());
+  await waitFor(() => expect(screen.queryByText(/Notifications are off/)).not.toBeOnTheScreen());
 });
 
 it('opens the system settings when the permission is blocked', async () => {

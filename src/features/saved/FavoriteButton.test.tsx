@@ -6,8 +6,8 @@ import { renderWithProviders } from '@/testing/renderWithProviders';
 
 import { FavoriteButton } from './FavoriteButton';
 
-const ADD_BUTTON = { name: 'Add to favorites' };
-const REMOVE_BUTTON = { name: 'Remove from favorites' };
+const ADD_BUTTON = { name: 'Add to favourites' };
+const REMOVE_BUTTON = { name: 'Remove from favourites' };
 
 function renderButton(favoriteIds: string[]): void {
   apiMock.onGet('/favorites/ids').replyOnce(200, { listingIds: favoriteIds });
@@ -31,7 +31,7 @@ test('a refusal empties the heart again and gives its reason', async () => {
 
   fireEvent.press(screen.getByRole('button', ADD_BUTTON));
 
-  expect(await screen.findByText(/Your favorites are full/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Your favourites are full/)).toBeOnTheScreen();
   expect(await screen.findByRole('button', ADD_BUTTON)).toBeOnTheScreen();
 });
 

@@ -22,7 +22,7 @@ function renderSearches(items: SavedSearch[]): void {
 }
 
 describe.each([
-  { segment: 'Favorites', path: '/favorites', emptyTitle: 'No favorites yet' },
+  { segment: 'Favourites', path: '/favorites', emptyTitle: 'No favourites yet' },
   { segment: 'Searches', path: '/saved-searches', emptyTitle: 'No saved searches' },
 ])('$segment', ({ segment, path, emptyTitle }) => {
   test('shows a skeleton, then the empty state', async () => {
@@ -51,7 +51,7 @@ describe.each([
 
 test('a favorite opens its listing', async () => {
   apiMock.onGet('/favorites').reply(200, { items: [createListing()], nextCursor: null });
-  renderSegment('Favorites');
+  renderSegment('Favourites');
 
   fireEvent.press(await screen.findByText('Reading chair'));
 

@@ -104,7 +104,7 @@ describe('live updates', () => {
     ['reserved', false, 'This item is reserved.'],
     ['reserved', true, 'This item is reserved for you.'],
     ['completed', false, 'This listing is completed.'],
-    ['archived', false, 'This listing was removed.'],
+    ['archived', false, 'This listing was taken down.'],
   ] as const)(
     'status %s, reserved for the viewer %p: "%s"',
     async (status, isReservedForViewer, text) => {

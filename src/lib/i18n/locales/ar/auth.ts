@@ -17,7 +17,7 @@ export const auth = {
     subtitle: 'سجّل الدخول لترى الجديد من حولك.',
     sessionExpired: 'انتهت جلستك. سجّل الدخول للمتابعة.',
     forgotPassword: 'نسيت كلمة المرور؟',
-    register: 'جديد في بسطة؟ أنشئ حسابًا',
+    register: 'ليس لديك حساب؟ إنشاء حساب',
     submit: 'تسجيل الدخول',
   },
   forgot: {
@@ -27,7 +27,8 @@ export const auth = {
   },
   reset: {
     title: 'تفقّد بريدك',
-    subtitle: 'إن كان للعنوان {{email}} حساب فالرمز في طريقه إليك. تفقّد البريد غير الهام أيضًا.',
+    subtitle:
+      'إن كان {{email}} مسجّلًا لدينا فالرمز في طريقه إليك. تفقّد الرسائل غير المرغوب فيها أيضًا.',
     resend: 'إرسال رمز جديد',
     resent: 'رمز جديد في طريقه إليك.',
     submit: 'حفظ وتسجيل الدخول',
@@ -50,12 +51,12 @@ export const auth = {
     passwordRequired: 'اكتب كلمة المرور.',
     passwordMismatch: 'كلمتا المرور غير متطابقتين.',
     minLength: 'استخدم {{limit}} أحرف أو أكثر.',
-    maxLength: 'الحد الأقصى {{limit}} حرفًا.',
+    maxLength: 'الحد الأقصى لعدد الأحرف {{limit}}.',
     codeLength: 'اكتب الرمز الذي وصلك، وهو من {{limit}} أرقام.',
   },
   errors: {
     account_suspended: 'هذا الحساب موقوف. تواصل معنا إن رأيت في ذلك خطأ.',
-    email_taken: 'لهذا البريد حساب بالفعل. سجّل الدخول به.',
+    email_taken: 'هذا البريد مسجّل من قبل. سجّل الدخول به.',
     incorrect_password: 'هذه ليست كلمة مرورك الحالية.',
     invalid_credentials: 'البريد الإلكتروني أو كلمة المرور غير صحيحة.',
     invalid_email: 'اكتب عنوانًا صحيحًا، مثل name@example.com',

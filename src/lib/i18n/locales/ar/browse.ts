@@ -14,18 +14,18 @@ export const browse = {
     category: 'الفئة',
     maxPrice: 'أعلى سعر',
     noMaxPrice: 'بلا حد',
-    apply: 'اعرض النتائج',
+    apply: 'إظهار النتائج',
   },
   empty: {
     title: 'لا شيء بالقرب منك بعد',
-    message: 'وسّع نطاق البحث قليلًا، أو كن أول من يعرض غرضًا هنا.',
-    widen: 'وسّع النطاق إلى {{distance}}',
-    changeLocation: 'غيّر الموقع',
+    message: 'وسّع النطاق قليلًا، أو انشر أول إعلان في منطقتك.',
+    widen: 'توسيع النطاق إلى {{distance}}',
+    changeLocation: 'تغيير الموقع',
   },
   noResults: {
     title: 'لا نتائج',
     searchMessage: 'لم نجد «{{text}}» ضمن {{distance}}.',
     filterMessage: 'لم نجد ما يطابق اختياراتك ضمن {{distance}}.',
-    clear: 'اعرض كل الإعلانات',
+    clear: 'إظهار كل الإعلانات',
   },
 };

@@ -6,28 +6,28 @@ export const listings = {
     books: 'كتب',
     toys: 'ألعاب',
     sports: 'رياضة',
-    'vehicles-parts': 'قطع مركبات',
+    'vehicles-parts': 'قطع غيار',
     other: 'أخرى',
   },
   conditions: { new: 'جديد', 'like-new': 'شبه جديد', good: 'جيد', fair: 'مقبول' },
   types: { sale: 'للبيع', exchange: 'مقايضة', both: 'بيع أو مقايضة' },
   statuses: { active: 'معروض', reserved: 'محجوز', completed: 'مكتمل', archived: 'مؤرشف' },
-  postItem: 'اعرض غرضًا',
+  postItem: 'إضافة إعلان',
   detail: {
     wants: 'المطلوب في المقابل',
-    memberSince: 'عضو منذ {{date}}',
+    memberSince: 'في بسطة منذ {{date}}',
     near: 'قرب {{place}}',
-    chat: 'راسل البائع',
-    openChat: 'افتح المحادثة',
+    chat: 'مراسلة البائع',
+    openChat: 'فتح المحادثة',
     reserved: 'هذا الغرض محجوز.',
     reservedForYou: 'هذا الغرض محجوز لك.',
     reservedByYou: 'محجوز، ولا يظهر في التصفّح.',
-    completed: 'وجد هذا الغرض بيتًا جديدًا.',
-    archived: 'أُزيل هذا الإعلان.',
+    completed: 'بِيع هذا الغرض أو تمّت مقايضته.',
+    archived: 'حُذف هذا الإعلان.',
   },
   unavailable: {
     title: 'لم يعد متوفرًا',
-    message: 'بِيع هذا الغرض أو تمّت مقايضته أو أُزيل إعلانه.',
+    message: 'بِيع هذا الغرض أو تمّت مقايضته أو حُذف إعلانه.',
     action: 'تصفّح ما حولك',
   },
   mine: {
@@ -48,11 +48,11 @@ export const listings = {
       },
       reserved: {
         title: 'لا أغراض محجوزة',
-        message: 'تجد هنا الأغراض التي تحجزها لأحدهم.',
+        message: 'تظهر هنا أغراضك المحجوزة لجيرانك.',
       },
       completed: {
         title: 'لا صفقات بعد',
-        message: 'تجد هنا ما بعته أو قايضت به.',
+        message: 'يظهر هنا ما بعته أو قايضت به.',
       },
       archived: {
         title: 'الأرشيف فارغ',
@@ -63,15 +63,15 @@ export const listings = {
   actions: { active: 'إلغاء الحجز', reserved: 'حجز الغرض', completed: 'إتمام الصفقة' },
   statusSheet: {
     active: {
-      title: 'هل تريد إلغاء الحجز؟',
+      title: 'إلغاء حجز هذا الغرض؟',
       message: 'سيعود الغرض إلى التصفّح. وإن كان ضمن عرض مقبول فستُلغى الصفقة.',
-      confirm: 'نعم، ألغِ الحجز',
+      confirm: 'نعم، إلغاء الحجز',
     },
     reserved: {
-      title: 'هل تريد حجز هذا الغرض؟',
-      message: 'لن يظهر في التصفّح حتى تلغي الحجز.',
-      question: 'لمن تحجزه؟',
-      confirm: 'احجز',
+      title: 'حجز هذا الغرض؟',
+      message: 'لن يظهر في التصفّح حتى إلغاء الحجز.',
+      question: 'لمن الحجز؟',
+      confirm: 'تأكيد الحجز',
     },
     completed: {
       title: 'هل بعته أو قايضت به؟',
@@ -84,13 +84,14 @@ export const listings = {
   statusChanged: {
     active: 'عاد الإعلان إلى التصفّح',
     reserved: 'تم حجز الغرض',
-    completed: 'اكتملت الصفقة',
+    completed: 'تمّت الصفقة',
   },
   deleteSheet: {
-    title: 'هل تريد حذف هذا الإعلان؟',
+    title: 'حذف هذا الإعلان؟',
     message:
-      'سيختفي من التصفّح ولن تتمكن من استعادته. إذا كانت عليه محادثات أو عروض فسينتقل إلى الأرشيف لتبقى متاحة.',
-    confirm: 'احذف الإعلان',
+      'سيختفي من التصفّح ولا يمكن استعادته. إذا كانت عليه محادثات أو عروض فسينتقل إلى الأرشيف لتبقى متاحة.',
+    confirm: 'حذف الإعلان',
     done: 'تم حذف الإعلان',
   },
+  errors: { invalid_status_transition: 'تغيّرت حالة هذا الإعلان. راجعها ثم حاول مجددًا.' },
 };

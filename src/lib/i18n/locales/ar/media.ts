@@ -3,9 +3,9 @@ export const media = {
   addPhotos: 'إضافة صور',
   takePhoto: 'التقاط صورة',
   chooseFromGallery: 'اختيار من المعرض',
-  pickerFailed: 'تعذّر جلب الصورة. حاول مرة أخرى.',
+  pickerFailed: 'تعذّرت إضافة الصورة. حاول مجددًا.',
   unreadable: 'تعذّر فتح هذه الصورة. جرّب صورة أخرى.',
-  tooMany: 'المتّسع المتبقّي {{maxCount}} فقط، فلم نُضف بقية الصور.',
+  tooMany: 'أضفنا {{maxCount}} فقط من الصور، فلا مكان للبقية.',
   camera: {
     denied: 'تحتاج بسطة إلى الكاميرا لالتقاط صورة. اسمح باستخدامها أو اختر من المعرض.',
     blockedTitle: 'اسمح باستخدام الكاميرا',
@@ -15,7 +15,7 @@ export const media = {
   errors: {
     image_unsupported: 'صيغة هذا الملف غير مدعومة. اختر صورة JPEG أو PNG أو WebP.',
     image_corrupt: 'هذه الصورة تالفة. جرّب صورة أخرى.',
-    image_too_many_pixels: 'دقّة الصورة أكبر من ٥٠ ميغابكسل.',
+    image_too_many_pixels: 'دقّة الصورة تتجاوز خمسين ميغابكسل. اختر صورة أصغر.',
     upload_limit_reached: 'وصلت إلى الحد اليومي وهو ٣٠٠ صورة. حاول غدًا.',
     upload_not_found: 'هذه الصورة لم تعد متاحة. أضفها من جديد.',
   },

@@ -1,6 +1,6 @@
 export const members = {
   title: 'ملف العضو',
-  memberSince: 'عضو منذ {{date}}',
+  memberSince: 'في بسطة منذ {{date}}',
   unrated: 'جديد',
   noRating: 'لا تقييم بعد',
   reviewCount_zero: 'لا تقييمات',
@@ -23,7 +23,7 @@ export const members = {
   unavailable: {
     title: 'هذا الملف غير متاح',
     message: 'ربما غادر العضو بسطة، أو حظر أحدكما الآخر.',
-    action: 'العودة',
+    action: 'رجوع',
   },
   errors: { profile_unavailable: 'هذا الملف غير متاح.' },
 };

@@ -1,7 +1,7 @@
 export const notifications = {
   title: 'الإشعارات',
   unread: 'غير مقروء',
-  markAllRead: 'تحديد الكل كمقروء',
+  markAllRead: 'تمّت قراءة الكل',
   dismiss: 'إخفاء الإشعار',
   empty: {
     title: 'لا إشعارات بعد',
@@ -9,7 +9,7 @@ export const notifications = {
     action: 'تصفّح الإعلانات',
   },
   permission: {
-    message: 'التنبيهات متوقفة على هذا الهاتف، وقد يفوتك ردّ.',
+    message: 'الإشعارات متوقفة على هذا الهاتف، وقد يفوتك ردّ.',
     allow: 'تفعيل',
     openSettings: 'الإعدادات',
   },

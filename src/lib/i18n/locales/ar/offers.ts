@@ -1,14 +1,14 @@
 export const offers = {
-  makeOffer: 'قدّم عرضًا',
+  makeOffer: 'تقديم عرض',
   youGive: 'تعطي',
   youGet: 'تأخذ',
   sheet: {
-    counterTitle: 'قدّم عرضًا بديلًا',
+    counterTitle: 'تقديم عرض بديل',
     kind: 'نوع العرض',
-    kinds: { price: 'اعرض سعرًا', swap: 'اعرض مقايضة' },
+    kinds: { price: 'عرض سعر', swap: 'عرض مقايضة' },
     askingPrice: 'السعر المطلوب: {{price}}',
     wants: 'المطلوب: {{wants}}',
-    price: 'السعر الذي تعرضه',
+    price: 'سعرك',
     suggestions: 'أسعار مقترحة',
     items: {
       buyer: 'ما تعطيه: {{selectedCount}} من {{maxCount}} كحدّ أقصى',
@@ -20,22 +20,22 @@ export const offers = {
       none: 'بلا فرق',
       viewerPays: 'أدفع الفرق',
       otherPays: 'آخذ الفرق',
-      paid: 'المبلغ الذي تدفعه',
-      received: 'المبلغ الذي تأخذه',
+      paid: 'المبلغ عليك',
+      received: 'المبلغ لك',
     },
     empty: {
       buyer: {
         title: 'ليس لديك ما تقايض به بعد',
-        message: 'انشر غرضًا لم تعد تستخدمه، ثم اعرضه هنا.',
+        message: 'انشر إعلانًا لغرض لا تحتاجه، ثم قايض به هنا.',
       },
       seller: {
         title: 'لا أغراض للمقايضة',
         message: 'ليس لدى هذا العضو إعلانات معروضة. اطلب منه نشر ما عنده.',
       },
     },
-    send: 'أرسل العرض',
-    sendCounter: 'أرسل العرض البديل',
-    viewOpenOffer: 'افتح العرض القائم',
+    send: 'إرسال العرض',
+    sendCounter: 'إرسال العرض البديل',
+    viewOpenOffer: 'الانتقال إلى العرض المفتوح',
   },
   card: {
     titles: { price: 'عرض سعر', swap: 'عرض مقايضة', counter: 'عرض بديل' },
@@ -70,12 +70,12 @@ export const offers = {
     cancel: 'إلغاء الصفقة',
   },
   cancel: {
-    title: 'هل تريد إلغاء الصفقة؟',
+    title: 'إلغاء هذه الصفقة؟',
     messages: {
       price: 'سيعود الغرض إلى التصفّح، وسنبلغ الطرف الآخر.',
       swap: 'ستعود كل الأغراض إلى التصفّح، وسنبلغ الطرف الآخر.',
     },
-    confirm: 'نعم، ألغِ الصفقة',
+    confirm: 'نعم، إلغاء الصفقة',
   },
   complete: {
     action: 'إتمام الصفقة',
@@ -84,7 +84,7 @@ export const offers = {
     confirm: 'نعم، تمّ التسليم',
   },
   errors: {
-    offer_already_open: 'في هذه المحادثة عرض قائم بالفعل.',
+    offer_already_open: 'في هذه المحادثة عرض مفتوح. أنهِه قبل تقديم غيره.',
     offer_not_pending: 'سبق الرد على هذا العرض، أو لم يعد ساريًا.',
     offer_not_accepted: 'انتهت هذه الصفقة بالفعل.',
     offer_listing_unavailable: 'أحد أغراض هذا العرض حُجز أو لم يعد متوفرًا.',

@@ -36,14 +36,14 @@ export const reviews = {
     title: 'كيف كانت صفقتك مع {{name}}؟',
     description: 'يظهر تقييمك في الملف الشخصي للعضو، ولا يمكن تعديله.',
     text: 'تعليق (اختياري)',
-    placeholder: 'هل كان الموعد مضبوطًا؟ والغرض كما وُصف؟',
-    tooLong: 'اكتب {{maxLength}} حرف كحدّ أقصى.',
-    send: 'انشر التقييم',
+    placeholder: 'الالتزام بالموعد، مطابقة الوصف…',
+    tooLong: 'الحد الأقصى لعدد الأحرف {{maxLength}}.',
+    send: 'نشر التقييم',
     sent: 'شكرًا لك! نُشر تقييمك.',
   },
   errors: {
     deal_already_answered: 'سبق أن أجبت عن هذا السؤال.',
     deal_already_reviewed: 'سبق أن قيّمت هذه الصفقة.',
-    deal_not_confirmed: 'لم تُؤكَّد هذه الصفقة.',
+    deal_not_confirmed: 'لا يمكن التقييم قبل تأكيد الصفقة.',
   },
 };

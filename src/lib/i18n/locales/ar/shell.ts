@@ -5,7 +5,7 @@ export const shell = {
   },
   notFound: {
     title: 'لم نجد هذه الصفحة',
-    message: 'ربما يكون الرابط قديمًا أو ناقصًا.',
+    message: 'قد يكون الرابط قديمًا أو ناقصًا.',
     action: 'العودة إلى بسطة',
   },
   notificationChannel: 'الرسائل وتحديثات الإعلانات',

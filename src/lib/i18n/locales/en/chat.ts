@@ -20,7 +20,7 @@ export const chat = {
     reserved: 'This item is reserved.',
     reservedForYou: 'This item is reserved for you.',
     completed: 'This listing is completed.',
-    archived: 'This listing was removed.',
+    archived: 'This listing was taken down.',
   },
   intro: {
     safetyTitle: 'Trade safely',

@@ -98,4 +98,7 @@ export const listings = {
     confirm: 'Delete listing',
     done: 'Listing deleted',
   },
+  errors: {
+    invalid_status_transition: "This listing's status has changed. Check it, then try again.",
+  },
 };

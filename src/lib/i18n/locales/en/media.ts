@@ -16,7 +16,7 @@ export const media = {
   errors: {
     image_unsupported: "That file isn't a photo we can use. Choose a JPEG, PNG or WebP.",
     image_corrupt: 'That photo is damaged. Try another one.',
-    image_too_many_pixels: 'That photo is larger than 50 megapixels.',
+    image_too_many_pixels: 'That photo is larger than 50 megapixels. Choose a smaller one.',
     upload_limit_reached: "You've reached today's limit of 300 photos. Try again tomorrow.",
     upload_not_found: 'That photo is no longer available. Add it again.',
   },

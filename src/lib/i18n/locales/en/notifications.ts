@@ -9,7 +9,7 @@ export const notifications = {
     action: 'Browse listings',
   },
   permission: {
-    message: 'Alerts are off on this phone, so you may miss a reply.',
+    message: 'Notifications are off on this phone, so you may miss a reply.',
     allow: 'Turn on',
     openSettings: 'Settings',
   },

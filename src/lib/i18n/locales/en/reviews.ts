@@ -40,6 +40,6 @@ export const reviews = {
   errors: {
     deal_already_answered: 'You have already answered this.',
     deal_already_reviewed: 'You have already reviewed this deal.',
-    deal_not_confirmed: "This deal hasn't been confirmed.",
+    deal_not_confirmed: "You can't review this deal until it is confirmed.",
   },
 };
