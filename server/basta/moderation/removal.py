@@ -10,6 +10,7 @@ from basta.chat.previews import build_preview
 from basta.listing_management.removal import remove_listing_content
 from basta.moderation.models import Report
 from basta.notifications.service import replace_listing_title
+from basta.offers.decisions import end_removed_offer
 
 AVATAR_LABELS: dict[Language, str] = {"en": "Profile photo", "ar": "الصورة الشخصية"}
 REMOVED_LISTING_TITLES: dict[Language, str] = {"en": "Removed listing", "ar": "إعلان محذوف"}
@@ -24,6 +25,8 @@ def remove_target(session: Session, report: Report) -> str:
         case "message":
             message = session.get_one(Message, report.target_id)
             preview = build_preview(message, language)
+            if message.offer_id:
+                end_removed_offer(session, message.offer_id)
             remove_message(session, message)
             return preview
         case "user":

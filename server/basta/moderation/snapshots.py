@@ -11,6 +11,7 @@ from basta.chat.models import Conversation, Message
 from basta.core.errors import NotFoundError
 from basta.listings.models import Listing
 from basta.moderation.models import Snapshot, SnapshotPhoto, TargetType
+from basta.offers.models import Offer
 
 
 class ReportedContent(NamedTuple):
@@ -50,6 +51,8 @@ def capture_message(session: Session, reporter: User, message_id: UUID) -> Repor
     conversation = session.get_one(Conversation, message.conversation_id)
     if reporter.id not in (conversation.seller_id, conversation.buyer_id):
         raise NotFoundError("Message")
+    if message.offer_id:
+        return capture_offer(session.get_one(Offer, message.offer_id))
     snapshot = Snapshot(
         text=message.text,
         message_kind=message.kind,
@@ -58,6 +61,17 @@ def capture_message(session: Session, reporter: User, message_id: UUID) -> Repor
         photos=build_photos([message.upload_id]),
     )
     return ReportedContent(message.sender_id, snapshot)
+
+
+def capture_offer(offer: Offer) -> ReportedContent:
+    """Keep the title of every item, and the photos of the sender's items."""
+    sender_items = (item for item in offer.items if item.listing.owner_id == offer.sender_id)
+    snapshot = Snapshot(
+        text="\n".join(item.title for item in offer.items),
+        message_kind="offer",
+        photos=build_photos(item.photo_id for item in sender_items),
+    )
+    return ReportedContent(offer.sender_id, snapshot)
 
 
 def capture_member(session: Session, member_id: UUID) -> ReportedContent:

@@ -8,10 +8,10 @@ from basta.accounts.models import User
 from basta.core.errors import ForbiddenError
 from basta.listings.status import lock_listings
 from basta.offers import rules
-from basta.offers.announcements import announce_offer
+from basta.offers.announcements import announce_offer, emit_offer_update
 from basta.offers.errors import OfferListingUnavailableError, OfferStatusError
 from basta.offers.locking import lock_offers
-from basta.offers.models import Offer
+from basta.offers.models import OPEN_STATUSES, Offer
 from basta.offers.queries import filter_by_listings, get_member_offer
 from basta.offers.transitions import (
     end_offer,
@@ -68,10 +68,22 @@ def cancel_offer(session: Session, user: User, offer_id: UUID) -> Offer:
     return offer
 
 
+def end_removed_offer(session: Session, offer_id: UUID) -> None:
+    """End an open offer whose card a moderator removes, since nobody could act on it."""
+    offer = _lock_offer(session, session.get_one(Offer, offer_id))
+    if offer.status in OPEN_STATUSES:
+        end_offer(session, offer, end_reason=None)
+        emit_offer_update(session, offer)
+
+
 def _lock_member_offer(session: Session, user: User, offer_id: UUID) -> Offer:
-    lock_listings(session, get_member_offer(session, user, offer_id).listing_ids)
-    [offer] = lock_offers(session, Offer.id == offer_id)
-    return offer
+    return _lock_offer(session, get_member_offer(session, user, offer_id))
+
+
+def _lock_offer(session: Session, offer: Offer) -> Offer:
+    lock_listings(session, offer.listing_ids)
+    [locked_offer] = lock_offers(session, Offer.id == offer.id)
+    return locked_offer
 
 
 def _invalidate_competing_offers(session: Session, accepted_offer: Offer) -> None:

@@ -74,7 +74,7 @@ class Offer(Base):
     currency: Mapped[str]
     payer: Mapped[Payer]
     status: Mapped[OfferStatus] = mapped_column(default="pending")
-    # Set when something other than an action on the offer itself ended it.
+    # Set when a change to a listing or a member ended the offer.
     end_reason: Mapped[EndReason | None]
     created_at: Mapped[CreationTime]
     updated_at: Mapped[datetime] = mapped_column(default=get_current_time)

@@ -46,7 +46,7 @@ def release_listings(session: Session, offer: Offer) -> None:
             announce_listing_change(session, listing, "reserved")
 
 
-def end_offer(session: Session, offer: Offer, end_reason: EndReason) -> None:
+def end_offer(session: Session, offer: Offer, end_reason: EndReason | None) -> None:
     """Invalidate a pending offer, or cancel an accepted one and release its listings."""
     if offer.status == "pending":
         set_offer_status(session, offer, "invalidated", end_reason)

@@ -3,6 +3,7 @@ from functools import partial
 import pytest
 
 from tests.support.accounts import EMAIL, PASSWORD, post_registration
+from tests.support.listings import get_listing_status
 from tests.support.notifications import get_notification_kinds
 from tests.support.offers import accept_offer, get_offer, make_offer
 from tests.support.requests import run_concurrently
@@ -277,3 +278,21 @@ def test_text_of_a_removed_listing_is_in_no_response_to_another_member(
     run_jobs()
 
     assert [path for path in paths if "Rifle" in buyer.get(path).text] == []
+
+
+def test_removing_the_card_of_a_pending_offer_invalidates_it(
+    moderator, seller, swap_offer, offer_report
+):
+    moderator.post(f"{offer_report}/remove-content")
+
+    assert get_offer(seller, swap_offer)["status"] == "invalidated"
+
+
+def test_removing_the_card_of_an_accepted_offer_releases_its_listings(
+    moderator, seller, swap_offer, offer_report
+):
+    accept_offer(seller, swap_offer)
+
+    moderator.post(f"{offer_report}/remove-content")
+
+    assert get_listing_status(seller, {"id": swap_offer["sellerItem"]["listingId"]}) == "active"

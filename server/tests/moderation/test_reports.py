@@ -154,3 +154,10 @@ def test_erasure_removes_photos_pins_and_the_name_from_snapshots(
 
 def test_receipt_names_the_reporter(buyer, seller):
     assert post_report(buyer, "user", seller.id).json["reporterId"] == buyer.id
+
+
+def test_snapshot_of_an_offer_shows_its_items(moderator, swap_offer, offer_report):
+    snapshot = moderator.get(offer_report).json["snapshot"]
+
+    assert snapshot["text"] == "Blue reading chair\nFilm camera"
+    assert snapshot["photos"] == [swap_offer["buyerItems"][0]["photo"]]
