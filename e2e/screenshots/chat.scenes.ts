@@ -1,13 +1,16 @@
 import type { Language } from '@/lib/i18n';
 
+import { publishItem, uploadItemPhoto } from './itemPhotos';
 import { test as base, expect, signInDemoMember } from './sceneTest';
-import { createListing, type Member, uploadImage } from '../support/api';
+import type { Member } from '../support/api';
 import { createConversation, sendMessages } from '../support/chat';
+import { API_URL } from '../support/environment';
 
 const SCRIPTS = {
   en: {
     title: 'Two-person tent',
     seller: 'Nour',
+    buyer: 'Layla',
     question: 'Hi, is the tent still available?',
     answer: "Yes, and I've reserved it for you. Shall we meet here?",
     agreement: 'Great, see you at six.',
@@ -16,6 +19,7 @@ const SCRIPTS = {
   ar: {
     title: 'خيمة لشخصين',
     seller: 'نور',
+    buyer: 'ليلى',
     question: 'مرحبًا، هل ما زالت الخيمة متوفرة؟',
     answer: 'نعم، وقد حجزتها لك. نلتقي هنا؟',
     agreement: 'ممتاز، أراك الساعة السادسة.',
@@ -35,8 +39,8 @@ const test = base.extend<{ trade: Trade }>({
   trade: async ({ createMember, language }, provide) => {
     const script = SCRIPTS[language];
     const seller = await createMember({ displayName: script.seller });
-    const buyer = await createMember();
-    const { id: listingId } = await createListing(seller, { title: script.title });
+    const buyer = await createMember({ displayName: script.buyer });
+    const listingId = await publishItem(seller, 'tent', { title: script.title });
     const conversationId = await createConversation(buyer, listingId);
     await provide({ seller, buyer, listingId, conversationId, script });
   },
@@ -97,7 +101,7 @@ test('blocked member', async ({ trade, openApp, t, capture }) => {
 
 test('unsent messages', async ({ trade, openApp, t, capture }) => {
   const { seller, buyer, conversationId, script } = trade;
-  const photoUrl = await uploadImage(seller, 'message');
+  const photoUrl = await uploadItemPhoto(seller, 'tent', 'message');
   await sendMessages(buyer, conversationId, [script.question]);
   await sendMessages(seller, conversationId, [{ kind: 'photo', photoUrl }]);
   const page = await openApp(`/conversations/${conversationId}`, { member: buyer });
@@ -112,4 +116,64 @@ test('unsent messages', async ({ trade, openApp, t, capture }) => {
   await page.context().setOffline(true);
   await sendText(script.unsent);
   await capture(page, 'chat-unsent');
+});
+
+test('longest text', { tag: '@main' }, async ({ trade, createMember, openApp, t, capture }) => {
+  const { buyer, script } = trade;
+  const repeatText = (text: string, length: number): string =>
+    `${text} `.repeat(length).slice(0, length).trim();
+  const seller = await createMember({ displayName: repeatText(script.seller, 40) });
+  const listingId = await publishItem(seller, 'tent', { title: repeatText(script.title, 80) });
+  const conversationId = await createConversation(buyer, listingId);
+  const { en, ar } = SCRIPTS;
+  await sendMessages(buyer, conversationId, [script.question]);
+  await sendMessages(seller, conversationId, [`https://example.com/${'a'.repeat(60)}`]);
+  await sendMessages(seller, conversationId, [en.answer, ar.answer]);
+
+  const page = await openApp(`/conversations/${conversationId}`, { member: buyer });
+  await expect(page.getByText(t('chat:history.unread'))).toBeAttached();
+  await page.getByRole('textbox').fill(repeatText(script.agreement, 2010));
+  await capture(page, 'chat-longest-text');
+});
+
+test('sharing a location', async ({ trade, home, openApp, t, capture }) => {
+  const pathname = `/conversations/${trade.conversationId}`;
+  const page = await openApp(pathname, { member: trade.buyer, position: home });
+  await page.getByRole('button', { name: t('chat:composer.shareLocation') }).click();
+  await expect(page.getByText(t('chat:location.send'))).toBeVisible();
+  await capture(page, 'chat-share-location');
+
+  const deniedPage = await openApp(pathname, { member: trade.buyer });
+  await deniedPage.getByRole('button', { name: t('chat:composer.shareLocation') }).click();
+  await expect(deniedPage.getByRole('dialog')).toBeVisible();
+  await capture(deniedPage, 'chat-location-denied');
+});
+
+test('deleted member', async ({ trade, home, openApp, t, capture }) => {
+  const { seller, buyer, conversationId, script } = trade;
+  await sendMessages(buyer, conversationId, [script.question]);
+  await sendMessages(seller, conversationId, [script.answer, { kind: 'location', ...home }]);
+  await seller.api.delete('/account');
+
+  const page = await openApp(`/conversations/${conversationId}`, { member: buyer });
+  await expect(page.getByText(script.answer)).toBeVisible();
+  await expect(page.getByText(t('chat:composer.deleted'))).toBeVisible();
+  await capture(page, 'chat-deleted-member');
+});
+
+test('loading and errors', async ({ trade, createPage, t, capture }) => {
+  const { buyer, conversationId, script } = trade;
+  await sendMessages(buyer, conversationId, [script.question, script.agreement]);
+  const page = await createPage({ member: buyer });
+
+  await page.route(`${API_URL}/conversations/**`, () => undefined);
+  await page.goto(`/conversations/${conversationId}`);
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture(page, 'chat-loading');
+
+  await page.unrouteAll();
+  await page.route(`${API_URL}/conversations/*/messages*`, (route) => route.abort());
+  await page.reload();
+  await expect(page.getByRole('button', { name: t('retry') })).toBeVisible();
+  await capture(page, 'chat-history-error');
 });

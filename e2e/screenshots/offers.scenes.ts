@@ -1,22 +1,9 @@
-import { readFile } from 'node:fs/promises';
-import path from 'node:path';
-
-import type { NewListing } from '@/api/listings';
-
+import { type Item, publishItem } from './itemPhotos';
 import { test as base, expect, signInDemoMember } from './sceneTest';
-import { createListing, type Member } from '../support/api';
+import type { Member } from '../support/api';
 import { createConversation, sendMessages } from '../support/chat';
-import { ROOT_DIRECTORY } from '../support/environment';
 import { makeOffer } from '../support/offers';
 
-const PHOTO_DIRECTORY = path.join(ROOT_DIRECTORY, 'node_modules/@vendure/create/assets/images');
-const PHOTO_FILES = {
-  chair: 'kari-shea-398668-unsplash.jpg',
-  camera: 'chuttersnap-324234-unsplash.jpg',
-  stool: 'ruslan-bardash-351288-unsplash.jpg',
-  skateboard: 'max-tarkhov-737999-unsplash.jpg',
-  tent: 'michael-guite-571169-unsplash.jpg',
-};
 const SCRIPTS = {
   en: {
     seller: 'Layla',
@@ -42,8 +29,6 @@ const SCRIPTS = {
   },
 };
 
-type Item = keyof typeof PHOTO_FILES;
-
 interface Trade {
   seller: Member;
   buyer: Member;
@@ -52,18 +37,6 @@ interface Trade {
   script: (typeof SCRIPTS)['en'];
   /** Publishes listings of the buyer, and returns their IDs. */
   createBuyerListings: (...items: Item[]) => Promise<string[]>;
-}
-
-async function publishItem(
-  member: Member,
-  item: Item,
-  fields: Partial<NewListing>,
-): Promise<string> {
-  const photo = await readFile(path.join(PHOTO_DIRECTORY, PHOTO_FILES[item]));
-  const form = new FormData();
-  form.append('file', new Blob([new Uint8Array(photo)]), PHOTO_FILES[item]);
-  const { data: upload } = await member.api.post('/media', form);
-  return (await createListing(member, { ...fields, photoUrls: [upload.url] })).id;
 }
 
 const test = base.extend<{ trade: Trade }>({
@@ -114,9 +87,19 @@ test('swap', { tag: '@main' }, async ({ trade, openApp, t, capture }) => {
   await expect(page.getByText(t('offers:card.statuses.declined'))).toBeVisible();
   await capture(page, 'offers-pending');
 
+  await page.goto('/chats');
+  await expect(page.getByText(trade.script.camera)).toBeVisible();
+  await capture(page, 'offers-chat-row');
+  await page.getByText(trade.script.camera).click();
+
   await page.getByRole('button', { name: t('offers:actions.accept'), exact: true }).click();
   await expect(page.getByText(t('offers:card.nextSteps.swap'))).toBeVisible();
   await capture(page, 'offers-accepted');
+
+  await page.getByRole('button', { name: t('offers:actions.cancel') }).click();
+  await expect(page.getByText(t('offers:cancel.title'))).toBeVisible();
+  await capture(page, 'offers-cancel');
+  await page.getByRole('button', { name: t('cancel'), exact: true }).click();
 
   await buyer.api.patch(`/listings/${listingIds[0]}`, { status: 'completed' });
   await expect(page.getByText(t('reviews:complete.title'))).toBeVisible();
@@ -129,6 +112,30 @@ test('swap', { tag: '@main' }, async ({ trade, openApp, t, capture }) => {
   await page.getByRole('radio', { name: t('reviews:starCount', { count: 4 }) }).click();
   await expect(page.getByText(t('reviews:review.description'))).toBeVisible();
   await capture(page, 'reviews-sheet');
+});
+
+test('counter-offer from the listing strip', async ({ trade, openApp, t, capture }) => {
+  const { seller, buyer, conversationId } = trade;
+  const listingIds = await trade.createBuyerListings('camera');
+  await makeOffer(buyer, conversationId, { listingIds });
+  const page = await openApp(`/conversations/${conversationId}`, { member: seller });
+  const sheet = page.getByRole('dialog');
+
+  await page.getByRole('button', { name: t('offers:current.viewOffer') }).click();
+  await expect(sheet.getByTestId('offer-card')).toBeVisible();
+  await capture(page, 'offers-current');
+
+  await sheet.getByRole('button', { name: t('offers:actions.counter') }).click();
+  await page.getByRole('radio', { name: t('offers:sheet.cash.otherPays') }).click();
+  await page.getByRole('button', { name: t('offers:sheet.sendCounter') }).click();
+  await expect(sheet.getByRole('alert')).toBeVisible();
+  await capture(page, 'offers-sheet-counter');
+
+  await page.getByRole('textbox', { name: t('offers:sheet.cash.received') }).fill('15');
+  await page.getByRole('button', { name: t('offers:sheet.sendCounter') }).click();
+  await expect(sheet.getByRole('button', { name: t('offers:actions.withdraw') })).toBeVisible();
+  await expect(sheet).toHaveCount(1);
+  await capture(page, 'offers-current-countered');
 });
 
 test('invalidated offer and a swap of three', async ({ trade, openApp, t, capture }) => {

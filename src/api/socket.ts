@@ -10,10 +10,15 @@ export type ClientEvents = Schemas['ClientEvents'];
 
 const MIN_RECONNECT_DELAY_MS = 500;
 const MAX_RECONNECT_DELAY_MS = 15_000;
+/** The server can close every socket at once, so the devices return at random within this time. */
+const INITIAL_JITTER_MS = 2_000;
+/** Only a connection that lasts this long resets the backoff. */
+const STABLE_CONNECTION_MS = 30_000;
 
 let socket: Socket | undefined;
 let isConnectionRequested = false;
-let refusalCount = 0;
+let failureCount = 0;
+let connectionTime = 0;
 let refreshTimer: ReturnType<typeof setTimeout> | undefined;
 
 /** Opens the connection now, skipping any backoff delay, and keeps it open. */
@@ -25,6 +30,7 @@ export function connectSocket(): void {
 
 export function disconnectSocket(): void {
   isConnectionRequested = false;
+  failureCount = 0;
   clearTimeout(refreshTimer);
   getSocket().disconnect();
 }
@@ -68,12 +74,21 @@ export function emitClientEvent<Name extends keyof ClientEvents>(
   if (isSocketConnected()) getSocket().emit(name, payload);
 }
 
+/** Like `emitClientEvent`, and calls `onAck` if the server confirms that it handled the event. */
+export function emitClientEventWithAck<Name extends keyof ClientEvents>(
+  name: Name,
+  payload: ClientEvents[Name],
+  onAck: () => void,
+): void {
+  if (isSocketConnected()) getSocket().emit(name, payload, onAck);
+}
+
 function getSocket(): Socket {
   socket ??= createSocket();
   return socket;
 }
 
-/** Socket.IO reconnects after a transport failure, but not after the server refuses the token. */
+/** Socket.IO reconnects after a transport failure, but not after the server closes or refuses it. */
 function createSocket(): Socket {
   const newSocket = io(getApiUrl(), {
     autoConnect: false,
@@ -84,13 +99,14 @@ function createSocket(): Socket {
   });
 
   newSocket.on('connect', () => {
-    refusalCount = 0;
+    connectionTime = Date.now();
   });
   newSocket.on('connect_error', () => {
     if (!newSocket.active) scheduleTokenRefresh();
   });
   newSocket.on('disconnect', (reason) => {
     newSocket.sendBuffer = [];
+    if (Date.now() - connectionTime >= STABLE_CONNECTION_MS) failureCount = 0;
     if (reason === 'io server disconnect') scheduleTokenRefresh();
   });
   return newSocket;
@@ -99,8 +115,9 @@ function createSocket(): Socket {
 function scheduleTokenRefresh(): void {
   if (!isConnectionRequested) return;
 
-  const delayMs = Math.min(MIN_RECONNECT_DELAY_MS * 2 ** refusalCount, MAX_RECONNECT_DELAY_MS);
-  refusalCount += 1;
+  const jitterMs = Math.min(INITIAL_JITTER_MS * 2 ** failureCount, MAX_RECONNECT_DELAY_MS);
+  const delayMs = MIN_RECONNECT_DELAY_MS + Math.random() * jitterMs;
+  failureCount += 1;
   clearTimeout(refreshTimer);
   refreshTimer = setTimeout(() => {
     refreshTokens().then(() => {

@@ -21,6 +21,7 @@ import { createMockServices } from './mockServices';
 export class ChatClient {
   readonly services = createMockServices();
   private stopFunctions: (() => void)[] = [];
+  private stopObservingMessages: (() => void) | undefined;
 
   start(): void {
     const { apiUrl, photoStore } = this.services;
@@ -30,9 +31,14 @@ export class ChatClient {
     this.stopFunctions = [
       startMessageOutbox({ queryClient, photoStore, senderId: VIEWER_ID }),
       startRealtime(queryClient),
-      new QueryObserver(queryClient, createMessagesQuery(CONVERSATION_ID)).subscribe(jest.fn()),
       new QueryObserver(queryClient, unreadTotalQuery).subscribe(jest.fn()),
     ];
+    const messagesObserver = new QueryObserver(queryClient, createMessagesQuery(CONVERSATION_ID));
+    this.stopObservingMessages = messagesObserver.subscribe(jest.fn());
+  }
+
+  closeConversation(): void {
+    this.stopObservingMessages?.();
   }
 
   /** Kills the app and launches it again with only what the outbox had written to storage. */
@@ -65,6 +71,7 @@ export class ChatClient {
   }
 
   private stop(): void {
+    this.closeConversation();
     this.stopFunctions.forEach((stop) => stop());
     queryClient.unmount();
     queryClient.clear();

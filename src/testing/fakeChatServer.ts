@@ -38,10 +38,11 @@ export class FakeChatServer {
           : this.messages.slice(afterSequenceNumber, afterSequenceNumber + pageSize),
     }));
 
-    socketMock.emit.mockImplementation((name, payload) =>
+    socketMock.emit.mockImplementation((name, payload, onAck) =>
       this.transmit(() => {
         if (name === 'message:send') this.handleSend(payload as ClientEvents['message:send']);
         if (name === 'message:read') this.handleRead(payload as ClientEvents['message:read']);
+        if (onAck) this.transmit(onAck, 'ack');
       }, name),
     );
   }
@@ -58,6 +59,13 @@ export class FakeChatServer {
     this.emit('message:new', message);
     this.emitUnreadCount();
     return message;
+  }
+
+  /** Erases the content of a message, as moderation does, and announces it. */
+  removeMessage(sequenceNumber: number): void {
+    const message = createMessage(sequenceNumber, { isRemoved: true, text: null });
+    this.messages[sequenceNumber - 1] = message;
+    this.emit('message:update', message);
   }
 
   addMessages(messageCount: number): void {

@@ -15,7 +15,11 @@ function ConnectedConversation(): ReactElement {
   return <ConversationScreen conversationId={CONVERSATION_ID} />;
 }
 
-beforeEach(resetMemberData);
+beforeEach(async () => {
+  // FlatList renders from a timer, which must fire inside `act`.
+  jest.useFakeTimers();
+  await resetMemberData();
+});
 
 /** Renders the conversation of a `FakeChatServer`, connected and fully loaded. */
 export async function renderConversation(
@@ -25,5 +29,6 @@ export async function renderConversation(
   await screen.findByText('Blue reading chair');
   await act(async () => socketMock.acceptConnection());
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  await act(() => jest.runOnlyPendingTimersAsync());
   return result;
 }

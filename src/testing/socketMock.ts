@@ -11,7 +11,7 @@ class SocketMock {
   /** The credentials of the latest connection attempt. */
   credentials: unknown;
   authenticate: Authenticate | undefined;
-  readonly emit = jest.fn<void, [name: string, payload: unknown]>();
+  readonly emit = jest.fn<void, [name: string, payload: unknown, onAck?: () => void]>();
   private readonly listeners = new EventEmitter();
 
   on(name: string, listener: Listener): this {

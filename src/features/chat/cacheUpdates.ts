@@ -8,9 +8,11 @@ import {
   addMessages,
   getCachedMessages,
   moveConversationToTop,
+  refetchIfFetching,
   setUnreadTotal,
   updateConversation,
 } from './chatCache';
+import { createMessagesQuery } from './queries';
 import { hideTypingIndicator } from './typingStore';
 
 export function applyNewMessage(queryClient: QueryClient, message: Message): void {
@@ -33,6 +35,8 @@ export function applyMessageUpdate(queryClient: QueryClient, message: Message): 
 
   if (getCachedMessages(queryClient, conversationId).some((cached) => cached.id === id)) {
     addMessages(queryClient, conversationId, [message]);
+  } else {
+    refetchIfFetching(queryClient, createMessagesQuery(conversationId));
   }
   updateConversation(queryClient, conversationId, ({ lastMessage }) =>
     lastMessage?.id === id ? { lastMessage: message } : {},

@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 
+import type { Conversation, Message } from '@/api/conversations';
 import { emitClientEvent } from '@/api/socket';
 
 import { getCachedMessages, getListedConversations } from './chatCache';
@@ -17,7 +18,7 @@ export async function catchUpChat(queryClient: QueryClient): Promise<void> {
 
   await queryClient.cancelQueries({ queryKey: chatKeys.all });
   await Promise.all([
-    queryClient.prefetchInfiniteQuery(conversationListQuery),
+    loadConversationList(queryClient),
     queryClient.invalidateQueries({ queryKey: chatKeys.all }, { cancelRefetch: false }),
   ]);
 
@@ -29,14 +30,38 @@ export async function catchUpChat(queryClient: QueryClient): Promise<void> {
     }
   }
 
-  const outdatedConversations = conversations
-    .slice(0, PREFETCHED_CONVERSATION_COUNT)
-    .filter(
-      ({ id, lastMessage }) =>
-        getLastContiguousSequenceNumber(getCachedMessages(queryClient, id)) <
-        (lastMessage?.sequenceNumber ?? 0),
+  const outdatedConversations = conversations.filter((conversation, index) => {
+    const messages = getCachedMessages(queryClient, conversation.id);
+    return (
+      (index < PREFETCHED_CONVERSATION_COUNT && hasUncachedMessages(conversation, messages)) ||
+      hasRemovedContent(conversation, messages)
     );
+  });
   await Promise.all(
     outdatedConversations.map(({ id }) => queryClient.prefetchQuery(createMessagesQuery(id))),
   );
+}
+
+/** A socket event restarts a fetch of the list, so this also waits for each replacement. */
+async function loadConversationList(queryClient: QueryClient): Promise<void> {
+  do {
+    await queryClient.prefetchInfiniteQuery(conversationListQuery);
+  } while (queryClient.isFetching({ queryKey: chatKeys.list }) > 0);
+}
+
+function hasUncachedMessages({ lastMessage }: Conversation, cachedMessages: Message[]): boolean {
+  return getLastContiguousSequenceNumber(cachedMessages) < (lastMessage?.sequenceNumber ?? 0);
+}
+
+/** Whether the cache holds a removed last message, or a photo or pin of a deleted member. */
+function hasRemovedContent(
+  { lastMessage, otherMember }: Conversation,
+  cachedMessages: Message[],
+): boolean {
+  return cachedMessages.some(({ id, senderId, kind, isRemoved }) => {
+    const isPersonal = senderId === otherMember.id && (kind === 'photo' || kind === 'location');
+    const isRemovedOnServer =
+      (otherMember.isDeleted && isPersonal) || (id === lastMessage?.id && lastMessage.isRemoved);
+    return isRemovedOnServer && !isRemoved;
+  });
 }

@@ -1,9 +1,14 @@
-import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import type { FetchQueryOptions, QueryClient, QueryKey } from '@tanstack/react-query';
 
 import type { Conversation, Message } from '@/api/conversations';
 
 import { findGapStart, mergeMessages } from './messageHistory';
-import { conversationListQuery, createConversationQuery, createMessagesQuery } from './queries';
+import {
+  conversationListQuery,
+  createConversationQuery,
+  createMessagesQuery,
+  unreadTotalQuery,
+} from './queries';
 import { chatKeys } from './queryKeys';
 
 /** Returns the conversations of the loaded Chats pages. */
@@ -50,17 +55,20 @@ export function updateConversation(
       ? { ...conversation, ...getChanges(conversation) }
       : conversation;
 
-  const { queryKey } = createConversationQuery(conversationId);
-  queryClient.setQueryData(queryKey, (conversation) => conversation && applyChanges(conversation));
-  refetchIfFetching(queryClient, queryKey);
+  const query = createConversationQuery(conversationId);
+  queryClient.setQueryData(
+    query.queryKey,
+    (conversation) => conversation && applyChanges(conversation),
+  );
+  refetchIfFetching(queryClient, query);
   updateListPages(queryClient, (items) => items.map(applyChanges));
-  refetchIfFetching(queryClient, chatKeys.list);
+  if (queryClient.isFetching({ queryKey: chatKeys.list }) > 0) refetchConversationList(queryClient);
 }
 
 /** Moves a conversation to the top of the Chats list, or refetches a list that lacks it. */
 export function moveConversationToTop(queryClient: QueryClient, conversationId: string): void {
   const conversation = findListedConversation(queryClient, conversationId);
-  if (!conversation) return void restartQueries(queryClient, chatKeys.list);
+  if (!conversation) return refetchConversationList(queryClient);
 
   updateListPages(queryClient, (items, pageIndex) => {
     const otherItems = items.filter(({ id }) => id !== conversationId);
@@ -70,7 +78,7 @@ export function moveConversationToTop(queryClient: QueryClient, conversationId: 
 
 export function setUnreadTotal(queryClient: QueryClient, unreadTotal: number): void {
   queryClient.setQueryData(chatKeys.unreadTotal, unreadTotal);
-  refetchIfFetching(queryClient, chatKeys.unreadTotal);
+  refetchIfFetching(queryClient, unreadTotalQuery);
 }
 
 function updateListPages(
@@ -87,13 +95,20 @@ function updateListPages(
   );
 }
 
-/** Invalidation alone would neither restart a first fetch nor refetch for a closed screen. */
-async function restartQueries(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
-  await queryClient.cancelQueries({ queryKey });
-  await queryClient.invalidateQueries({ queryKey, refetchType: 'all' });
+// Both functions prefetch, because invalidation skips a query with no data and no observer.
+
+function refetchConversationList(queryClient: QueryClient): void {
+  void queryClient.cancelQueries({ queryKey: chatKeys.list });
+  void queryClient.prefetchInfiniteQuery(conversationListQuery);
 }
 
 /** A response that is in flight may predate a socket event, and would overwrite its update. */
-function refetchIfFetching(queryClient: QueryClient, queryKey: QueryKey): void {
-  if (queryClient.isFetching({ queryKey }) > 0) void restartQueries(queryClient, queryKey);
+export function refetchIfFetching<Data, Key extends QueryKey>(
+  queryClient: QueryClient,
+  query: FetchQueryOptions<Data, Error, Data, Key>,
+): void {
+  const queryKey: QueryKey = query.queryKey;
+  if (queryClient.isFetching({ queryKey }) === 0) return;
+  void queryClient.cancelQueries({ queryKey });
+  void queryClient.prefetchQuery(query);
 }

@@ -1,22 +1,14 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
-
-import { getMemberStorageKey, onMemberDataReset } from '@/features/session/memberData';
+import { createMemberStore } from '@/features/session/createMemberStore';
 
 interface ComposerDraftState {
   /** The text that was typed but not sent, by conversation ID. */
   drafts: Record<string, string | undefined>;
 }
 
-const useComposerDraftStore = create<ComposerDraftState>()(
-  persist((): ComposerDraftState => ({ drafts: {} }), {
-    name: getMemberStorageKey('composerDrafts'),
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
+const useComposerDraftStore = createMemberStore<ComposerDraftState>(
+  { drafts: {} },
+  { name: 'composerDrafts', version: 1 },
 );
-
-onMemberDataReset(() => useComposerDraftStore.setState({ drafts: {} }));
 
 export function useComposerDraft(conversationId: string): string {
   return useComposerDraftStore((state) => state.drafts[conversationId] ?? '');

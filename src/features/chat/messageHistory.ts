@@ -1,8 +1,14 @@
 import { getMessages, type Message, MESSAGE_PAGE_SIZE } from '@/api/conversations';
 
-/** Returns the messages of both arrays once each, oldest first. A message of `incoming` wins. */
+/**
+ * Returns the messages of both arrays once each, oldest first. A message of `incoming` wins,
+ * except over a removed one: a late response or event must not restore its content.
+ */
 export function mergeMessages(existing: Message[], incoming: Message[]): Message[] {
-  const messagesById = new Map([...existing, ...incoming].map((message) => [message.id, message]));
+  const messagesById = new Map(existing.map((message) => [message.id, message]));
+  for (const message of incoming) {
+    if (!messagesById.get(message.id)?.isRemoved) messagesById.set(message.id, message);
+  }
   return [...messagesById.values()].sort(
     (first, second) => first.sequenceNumber - second.sequenceNumber,
   );
@@ -26,8 +32,9 @@ export function hasOlderMessages(messages: Message[]): boolean {
 }
 
 /**
- * Fetches the newest page and whatever lies between it and the cached messages.
- * `getCachedMessages` is read after every request, because the socket writes to the cache meanwhile.
+ * Fetches the newest page and everything back to the oldest cached message, any of which may have
+ * been removed. `getCachedMessages` is read after every request, because the socket writes to the
+ * cache meanwhile.
  */
 export async function fetchCurrentMessages(
   conversationId: string,
@@ -40,12 +47,27 @@ export async function fetchCurrentMessages(
     const page = await getMessages(conversationId, afterSequenceNumber);
     fetchedMessages = mergeMessages(fetchedMessages, page);
 
-    const messages = mergeMessages(getCachedMessages(), fetchedMessages);
-    const gapStart = findGapStart(messages);
-    // An unchanged `gapStart` means that the server has nothing to fill the gap with.
-    if (gapStart === undefined || gapStart === afterSequenceNumber) return messages;
-    afterSequenceNumber = gapStart;
+    const cachedMessages = getCachedMessages();
+    const nextPageStart = findNextPageStart(cachedMessages, fetchedMessages);
+    // An unchanged `nextPageStart` means that the server has nothing to fill the gap with.
+    if (nextPageStart === undefined || nextPageStart === afterSequenceNumber) {
+      return mergeMessages(cachedMessages, fetchedMessages);
+    }
+    afterSequenceNumber = nextPageStart;
   }
+}
+
+/** Returns the `afterSequenceNumber` of the next page to fetch, if one is needed. */
+function findNextPageStart(
+  cachedMessages: Message[],
+  fetchedMessages: Message[],
+): number | undefined {
+  const oldestCachedNumber = cachedMessages[0]?.sequenceNumber ?? Infinity;
+  const oldestFetchedNumber = fetchedMessages[0]?.sequenceNumber ?? 0;
+  if (oldestCachedNumber < oldestFetchedNumber) return oldestCachedNumber - 1;
+  return (
+    findGapStart(fetchedMessages) ?? findGapStart(mergeMessages(cachedMessages, fetchedMessages))
+  );
 }
 
 /** Fetches the page that ends just before `sequenceNumber`. */

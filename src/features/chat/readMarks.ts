@@ -1,27 +1,20 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { QueryClient } from '@tanstack/react-query';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 
-import { emitClientEvent, isSocketConnected } from '@/api/socket';
-import { getMemberStorageKey, onMemberDataReset } from '@/features/session/memberData';
+import { emitClientEventWithAck } from '@/api/socket';
+import { createMemberStore } from '@/features/session/createMemberStore';
 
 import { findListedConversation, setUnreadTotal, updateConversation } from './chatCache';
 import { unreadTotalQuery } from './queries';
 
 interface ReadMarkState {
-  /** The sequence number that was read while disconnected, by conversation ID. */
+  /** The read sequence number that the server has not acknowledged, by conversation ID. */
   pendingMarks: Record<string, number>;
 }
 
-const useReadMarkStore = create<ReadMarkState>()(
-  persist((): ReadMarkState => ({ pendingMarks: {} }), {
-    name: getMemberStorageKey('readMarks'),
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
+const useReadMarkStore = createMemberStore<ReadMarkState>(
+  { pendingMarks: {} },
+  { name: 'readMarks', version: 1 },
 );
-
-onMemberDataReset(() => useReadMarkStore.setState({ pendingMarks: {} }));
 
 /** Marks the messages up to `sequenceNumber` as read: at once on this device, then on the server. */
 export function markConversationRead(
@@ -33,17 +26,23 @@ export function markConversationRead(
   useReadMarkStore.setState(({ pendingMarks }) => ({
     pendingMarks: { ...pendingMarks, [conversationId]: sequenceNumber },
   }));
-  sendPendingReadMarks();
+  sendReadMark(conversationId, sequenceNumber);
 }
 
 export function sendPendingReadMarks(): void {
-  if (!isSocketConnected()) return;
-
   const { pendingMarks } = useReadMarkStore.getState();
   for (const [conversationId, sequenceNumber] of Object.entries(pendingMarks)) {
-    emitClientEvent('message:read', { conversationId, sequenceNumber });
+    sendReadMark(conversationId, sequenceNumber);
   }
-  useReadMarkStore.setState({ pendingMarks: {} });
+}
+
+/** The mark stays pending until it is acknowledged, because a dead socket can look connected. */
+function sendReadMark(conversationId: string, sequenceNumber: number): void {
+  emitClientEventWithAck('message:read', { conversationId, sequenceNumber }, () => {
+    const { [conversationId]: pendingMark, ...otherMarks } =
+      useReadMarkStore.getState().pendingMarks;
+    if (pendingMark === sequenceNumber) useReadMarkStore.setState({ pendingMarks: otherMarks });
+  });
 }
 
 function clearUnreadCount(

@@ -49,6 +49,13 @@ export function buildTimeline({
   });
 }
 
+/** Counts the other member's messages that follow the item with `key`. */
+export function countReceivedAfter(timeline: TimelineItem[], key: string): number {
+  const index = timeline.findIndex((item) => item.key === key);
+  if (index === -1) return 0;
+  return timeline.slice(index + 1).filter(({ status }) => status === null).length;
+}
+
 /** A client ID is unique only per sender. */
 function getKey(message: ChatMessage, viewerId: string): string {
   return `${isOutboxMessage(message) ? viewerId : message.senderId}:${message.clientId}`;

@@ -2,18 +2,15 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { createBearerHeaders } from '@/api/client';
-import { useAccessToken } from '@/api/tokens';
 import type { Schemas } from '@/api/types';
 import { Photo } from '@/components/Photo';
 import { PhotoViewer } from '@/components/PhotoViewer';
+import { usePrivatePhotoHeaders } from '@/features/chat/usePrivatePhotoHeaders';
 
 export function SnapshotPhotos({ photos }: { photos: Schemas['Photo'][] }): ReactElement {
   const { t } = useTranslation();
   const [viewedIndex, setViewedIndex] = useState<number | null>(null);
-  // A photo from a message needs the moderator's token.
-  const accessToken = useAccessToken();
-  const headers = accessToken ? createBearerHeaders(accessToken) : undefined;
+  const headers = usePrivatePhotoHeaders();
 
   return (
     <View className="flex-row flex-wrap justify-between gap-y-2">

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Conversation } from '@/api/conversations';
 import type { Offer } from '@/api/offers';
@@ -34,4 +34,36 @@ test.each<[string, Partial<Conversation>, Offer['status'] | null, boolean]>([
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
 
   await waitFor(() => expect(screen.queryByText('Make an offer') !== null).toBe(isExpected));
+});
+
+describe('an open offer', () => {
+  function renderButton(offer: Offer): void {
+    const page = { items: [offer], nextCursor: null };
+    apiMock.onGet('/conversations/conversation-1/offers').reply(200, page);
+    apiMock.onGet('/offers/offer-1').reply(200, offer);
+    renderWithProviders(<ConversationOfferButton conversation={createConversation()} />);
+  }
+
+  test.each([
+    ['pending', 'View offer', 'Accept'],
+    ['accepted', 'View deal', 'Cancel deal'],
+  ] as const)(
+    'that is %s opens by "%s" with its actions',
+    async (status, label, expectedAction) => {
+      renderButton(createOffer({ status }));
+
+      fireEvent.press(await screen.findByRole('button', { name: label }));
+
+      expect(await screen.findByRole('button', { name: expectedAction })).toBeOnTheScreen();
+    },
+  );
+
+  test('closes its sheet when one of its listings opens', async () => {
+    renderButton(createOffer());
+    fireEvent.press(await screen.findByRole('button', { name: 'View offer' }));
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Film camera' }));
+
+    expect(screen.queryByText('Latest offer')).not.toBeOnTheScreen();
+  });
 });

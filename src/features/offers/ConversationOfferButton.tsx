@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { Conversation } from '@/api/conversations';
 import { Button } from '@/components/Button';
+import { Sheet } from '@/components/Sheet';
 
+import { OfferCard } from './OfferCard';
 import { OfferSheet } from './OfferSheet';
 import { useLatestOffer } from './queries';
 
@@ -11,12 +13,13 @@ interface ConversationOfferButtonProps {
   conversation: Conversation;
 }
 
-/** Shown only while the conversation can take a new offer. */
+/** Shows the pending or accepted offer, however far it has scrolled away, or starts a new one. */
 export function ConversationOfferButton({
   conversation,
 }: ConversationOfferButtonProps): ReactElement {
   const { t } = useTranslation('offers');
-  const [isOpen, setIsOpen] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'current' | 'new' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
   const { data: latestOffer, isLoading } = useLatestOffer(conversation.id);
   const { listing, otherMember } = conversation;
 
@@ -30,18 +33,30 @@ export function ConversationOfferButton({
 
   return (
     <>
+      {hasOpenOffer && (
+        <Button
+          label={t(latestOffer.status === 'accepted' ? 'current.viewDeal' : 'current.viewOffer')}
+          variant="secondary"
+          size="small"
+          className="max-w-[45%]"
+          onPress={() => setOpenSheet('current')}
+        />
+      )}
       {!isLoading && !hasOpenOffer && isListingAvailable && isMemberAvailable && (
         <Button
           label={t('makeOffer')}
           variant="secondary"
           size="small"
           className="max-w-[45%]"
-          onPress={() => setIsOpen(true)}
+          onPress={() => setOpenSheet('new')}
         />
       )}
+      <Sheet isOpen={openSheet === 'current'} onClose={closeSheet} title={t('current.title')}>
+        {latestOffer && <OfferCard offerId={latestOffer.id} onNavigate={closeSheet} />}
+      </Sheet>
       <OfferSheet
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
+        isOpen={openSheet === 'new'}
+        onClose={closeSheet}
         listingId={listing.id}
         conversation={conversation}
       />

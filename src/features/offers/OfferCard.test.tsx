@@ -7,6 +7,7 @@ import { queryClient } from '@/api/queryClient';
 import { apiMock } from '@/testing/apiMock';
 import { VIEWER_ID } from '@/testing/chatFactories';
 import { createListing } from '@/testing/createListing';
+import { pressButton } from '@/testing/forms';
 import { createOffer, createOfferItem } from '@/testing/offerFactories';
 import { renderWithProviders } from '@/testing/renderWithProviders';
 
@@ -17,10 +18,6 @@ async function renderOffer(overrides: Partial<Offer> = {}): Promise<void> {
   apiMock.onGet('/offers/offer-1').reply(200, createOffer(overrides));
   renderWithProviders(<OfferCard offerId="offer-1" />);
   await screen.findByRole('heading');
-}
-
-function pressButton(name: string): void {
-  fireEvent.press(screen.getByRole('button', { name }));
 }
 
 describe('loading', () => {
@@ -68,7 +65,7 @@ describe('terms', () => {
   test('opens a listing from its photo', async () => {
     await renderOffer();
 
-    pressButton('Film camera');
+    await pressButton('Film camera');
 
     expect(router.push).toHaveBeenCalledWith('/listings/listing-camera');
   });
@@ -118,7 +115,7 @@ describe('decisions', () => {
     apiMock.onPost(`/offers/offer-1/${action}`).reply(200, createOffer({ status }));
     await renderOffer();
 
-    pressButton(label);
+    await pressButton(label);
 
     expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
   });
@@ -128,7 +125,7 @@ describe('decisions', () => {
     await renderOffer({ senderId: VIEWER_ID });
     expect(screen.queryByRole('button', { name: 'Accept' })).toBeNull();
 
-    pressButton('Withdraw offer');
+    await pressButton('Withdraw offer');
 
     expect(await screen.findByText('Withdrawn')).toBeOnTheScreen();
   });
@@ -139,7 +136,7 @@ describe('decisions', () => {
     await renderOffer();
     apiMock.onGet('/offers/offer-1').reply(200, createOffer({ status: 'invalidated' }));
 
-    pressButton('Accept');
+    await pressButton('Accept');
 
     expect(await screen.findByText(/has been reserved/)).toBeOnTheScreen();
     expect(await screen.findByText('No longer valid')).toBeOnTheScreen();
@@ -149,9 +146,9 @@ describe('decisions', () => {
     apiMock.onPost('/offers/offer-1/cancel').reply(200, createOffer({ status: 'cancelled' }));
     await renderOffer({ status: 'accepted' });
 
-    pressButton('Cancel deal');
+    await pressButton('Cancel deal');
     expect(apiMock.history.post).toEqual([]);
-    pressButton('Yes, cancel the deal');
+    await pressButton('Yes, cancel the deal');
 
     expect(await screen.findByText('Deal cancelled')).toBeOnTheScreen();
   });
@@ -166,8 +163,8 @@ describe('decisions', () => {
       ),
     });
 
-    pressButton('Mark completed');
-    pressButton('Yes, mark completed');
+    await pressButton('Mark completed');
+    await pressButton('Yes, mark completed');
 
     await waitFor(() => expect(screen.queryByText('Yes, mark completed')).toBeNull());
     expect(apiMock.history.patch.map(({ url, data }) => [url, data])).toEqual([

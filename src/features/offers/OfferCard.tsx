@@ -1,8 +1,6 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { Offer } from '@/api/offers';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { formatTime } from '@/lib/dates';
@@ -11,37 +9,42 @@ import { OfferActions } from './card/OfferActions';
 import { OfferCardFallback } from './card/OfferCardFallback';
 import { OfferStatusLine } from './card/OfferStatusLine';
 import { OfferTermsView } from './card/OfferTermsView';
+import { getOfferTitle } from './offerText';
 import { useOffer } from './queries';
 
 interface OfferCardProps {
   offerId: string;
+  /** Shown after the time. */
+  trailing?: ReactNode;
+  /** Called before the card opens one of its listings. */
+  onNavigate?: () => void;
 }
 
-/** An offer in the timeline of a conversation. */
-export function OfferCard({ offerId }: OfferCardProps): ReactElement {
+/** An offer with its terms, its status and the viewer's actions. */
+export function OfferCard({ offerId, trailing, onNavigate }: OfferCardProps): ReactElement {
   const query = useOffer(offerId);
-  return (
-    <Card testID="offer-card" className="w-[310px] max-w-full gap-2.5 p-3">
-      {query.data ? <OfferCardContent offer={query.data} /> : <OfferCardFallback query={query} />}
-    </Card>
-  );
-}
+  const offer = query.data;
 
-function OfferCardContent({ offer }: { offer: Offer }): ReactElement {
-  const { t } = useTranslation('offers');
   return (
-    <>
-      <View className="flex-row items-center justify-between gap-2">
-        <Text role="heading" weight="bold" className="shrink">
-          {t(`card.titles.${offer.counteredOfferId ? 'counter' : offer.kind}`)}
-        </Text>
-        <Text variant="caption" color="foreground-muted">
-          {formatTime(offer.createdAt)}
-        </Text>
-      </View>
-      <OfferTermsView offer={offer} />
-      <OfferStatusLine offer={offer} />
-      <OfferActions offer={offer} />
-    </>
+    <Card testID="offer-card" className="gap-2.5 p-3">
+      {offer ? (
+        <>
+          <View className="flex-row items-center gap-1">
+            <Text role="heading" weight="bold" className="flex-1">
+              {getOfferTitle(offer)}
+            </Text>
+            <Text variant="caption" color="foreground-muted">
+              {formatTime(offer.createdAt)}
+            </Text>
+            {trailing}
+          </View>
+          <OfferTermsView offer={offer} onNavigate={onNavigate} />
+          <OfferStatusLine offer={offer} />
+          <OfferActions offer={offer} />
+        </>
+      ) : (
+        <OfferCardFallback query={query} />
+      )}
+    </Card>
   );
 }

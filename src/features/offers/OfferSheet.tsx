@@ -18,7 +18,12 @@ export function OfferSheet({ isOpen, ...contentProps }: OfferSheetProps): ReactE
   const { t } = useTranslation('offers');
   const title = contentProps.counteredOffer ? t('sheet.counterTitle') : t('makeOffer');
   return (
-    <Sheet isOpen={isOpen} onClose={contentProps.onClose} title={title}>
+    <Sheet
+      isOpen={isOpen}
+      onClose={contentProps.onClose}
+      title={title}
+      description={t('sheet.description')}
+    >
       <OfferSheetContent {...contentProps} />
     </Sheet>
   );

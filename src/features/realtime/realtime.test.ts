@@ -22,6 +22,10 @@ async function connect(): Promise<void> {
   await flushNetwork();
 }
 
+function delayResponses(): void {
+  server.transmit = (deliver, name) => void setTimeout(deliver, name === 'response' ? 300 : 0);
+}
+
 function getUnreadCounts(): unknown {
   return {
     row: findListedConversation(queryClient, CONVERSATION_ID)?.unreadCount,
@@ -79,19 +83,53 @@ it('catches up when the app returns to the foreground', async () => {
   expect(client.getShownTexts()).toEqual(['Message 1']);
 });
 
-it('removes a message that was moderated while disconnected', async () => {
-  server.addMessage();
-  await flushNetwork();
-  socketMock.closeConnection('transport close');
-  server.messages[0] = createMessage(1, { isRemoved: true, text: null });
+describe('a removed message', () => {
+  const REMOVED_TEXT = 'This message was removed';
 
-  await connect();
+  it.each([
+    ['in the newest page', 1],
+    ['older than the newest page', 3 * MESSAGE_PAGE_SIZE],
+  ])('loses its content after a reconnect when it is %s', async (_name, messageCount) => {
+    server.addMessages(messageCount);
+    await flushNetwork();
+    socketMock.closeConnection('transport close');
+    server.removeMessage(1);
 
-  expect(client.getShownTexts()).toEqual(['This message was removed']);
+    await connect();
+
+    expect(client.getShownTexts()[0]).toBe(REMOVED_TEXT);
+  });
+
+  it('is not restored by a response in flight', async () => {
+    server.addMessage();
+    await flushNetwork();
+    delayResponses();
+    void queryClient.refetchQueries({ queryKey: chatKeys.all });
+    await jest.advanceTimersByTimeAsync(100);
+
+    server.removeMessage(1);
+    await flushNetwork();
+
+    expect(client.getShownTexts()).toEqual([REMOVED_TEXT]);
+  });
+
+  it("loses a deleted member's pin although its conversation is closed", async () => {
+    server.addMessage({ kind: 'location', text: null, lat: 31.95, lng: 35.91 });
+    server.addMessage();
+    await flushNetwork();
+    client.closeConversation();
+    socketMock.closeConnection('transport close');
+    server.conversation.otherMember = { ...server.conversation.otherMember, isDeleted: true };
+    server.removeMessage(1);
+
+    await connect();
+
+    expect(client.getShownTexts()).toEqual([REMOVED_TEXT, 'Message 2']);
+  });
 });
 
 it('keeps an event that is newer than a response in flight', async () => {
-  server.transmit = (deliver, name) => void setTimeout(deliver, name === 'response' ? 300 : 0);
+  delayResponses();
   void queryClient.refetchQueries({ queryKey: chatKeys.all });
   await jest.advanceTimersByTimeAsync(100);
 
@@ -99,6 +137,19 @@ it('keeps an event that is newer than a response in flight', async () => {
   await flushNetwork();
 
   expect(client.getShownTexts()).toEqual(['Message 1']);
+  expect(getUnreadCounts()).toEqual({ row: 1, total: 1 });
+});
+
+it('loads the Chats list when an event interrupts its first request', async () => {
+  socketMock.closeConnection('transport close');
+  queryClient.removeQueries({ queryKey: chatKeys.list });
+  delayResponses();
+  socketMock.acceptConnection();
+  await jest.advanceTimersByTimeAsync(100);
+
+  server.addMessage();
+  await flushNetwork();
+
   expect(getUnreadCounts()).toEqual({ row: 1, total: 1 });
 });
 
@@ -134,6 +185,31 @@ it('reports what was read offline after reconnecting', async () => {
   await connect();
 
   expect(server.getUnreadCount()).toBe(0);
+});
+
+it('repeats a read mark that a dead connection lost', async () => {
+  server.addMessages(2);
+  await flushNetwork();
+  const { transmit } = server;
+  server.transmit = jest.fn();
+  markConversationRead(queryClient, CONVERSATION_ID, 2);
+  socketMock.closeConnection('transport close');
+
+  server.transmit = transmit;
+  await connect();
+
+  expect(server.getUnreadCount()).toBe(0);
+});
+
+it('does not repeat an acknowledged read mark', async () => {
+  server.addMessage();
+  markConversationRead(queryClient, CONVERSATION_ID, 1);
+  await flushNetwork();
+  socketMock.closeConnection('transport close');
+
+  await connect();
+
+  expect(socketMock.getEmittedPayloads('message:read')).toHaveLength(1);
 });
 
 it('reports a received message as delivered', async () => {

@@ -6,6 +6,7 @@ import { ListRow } from '@/components/ListRow';
 import { listingKeys } from '@/features/listings/queryKeys';
 import { apiMock } from '@/testing/apiMock';
 import { createAccount } from '@/testing/createAccount';
+import { pressButton } from '@/testing/forms';
 import { renderWithProviders } from '@/testing/renderWithProviders';
 
 import { useSafetyActions } from './useSafetyActions';
@@ -25,23 +26,19 @@ function Menu(): ReactElement {
   );
 }
 
-function pressButton(name: string): void {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
-function submitReport(details: string): void {
+async function submitReport(details: string): Promise<void> {
   renderWithProviders(<Menu />);
-  pressButton('Report listing');
+  await pressButton('Report listing');
   fireEvent.press(screen.getByRole('radio', { name: 'Scam or fraud' }));
   fireEvent.changeText(screen.getByLabelText(/Anything to add/), details);
-  pressButton('Send report');
+  await pressButton('Send report');
 }
 
 describe('reporting', () => {
   it('sends the target, the reason and the details', async () => {
     apiMock.onPost('/reports').reply(201);
 
-    submitReport('Asked for a deposit');
+    await submitReport('Asked for a deposit');
 
     await screen.findByText('Report sent. Thank you.');
     expect(JSON.parse(apiMock.history.post[0]?.data)).toEqual({
@@ -54,15 +51,15 @@ describe('reporting', () => {
 
   it('requires a reason', async () => {
     renderWithProviders(<Menu />);
-    pressButton('Report listing');
+    await pressButton('Report listing');
 
-    pressButton('Send report');
+    await pressButton('Send report');
 
     expect(await screen.findByText('Choose a reason.')).toBeOnTheScreen();
   });
 
   it('refuses details of 1,001 characters', async () => {
-    submitReport('a'.repeat(1001));
+    await submitReport('a'.repeat(1001));
 
     expect(await screen.findByText('Use at most 1,000 characters.')).toBeOnTheScreen();
   });
@@ -70,7 +67,7 @@ describe('reporting', () => {
   it('keeps the details when the server refuses', async () => {
     apiMock.onPost('/reports').reply(429, { code: 'report_limit_reached', message: '' });
 
-    submitReport('Asked for a deposit');
+    await submitReport('Asked for a deposit');
 
     await screen.findByText(/30 reports an hour/);
     expect(screen.getByDisplayValue('Asked for a deposit')).toBeOnTheScreen();
@@ -78,16 +75,16 @@ describe('reporting', () => {
 });
 
 describe('blocking', () => {
-  function confirmBlock(): void {
+  async function confirmBlock(): Promise<void> {
     renderWithProviders(<Menu />);
-    pressButton('Block Omar');
-    pressButton('Block');
+    await pressButton('Block Omar');
+    await pressButton('Block');
   }
 
   it('blocks the member after a confirmation', async () => {
     apiMock.onPost('/blocks', { userId: 'member-2' }).reply(204);
 
-    confirmBlock();
+    await confirmBlock();
 
     expect(await screen.findByText('You blocked Omar')).toBeOnTheScreen();
   });
@@ -96,7 +93,7 @@ describe('blocking', () => {
     apiMock.onPost('/blocks').reply(204);
     queryClient.setQueryData(listingKeys.nearbyLists, []);
 
-    confirmBlock();
+    await confirmBlock();
 
     await waitFor(() =>
       expect(queryClient.getQueryState(listingKeys.nearbyLists)?.isInvalidated).toBe(true),
@@ -106,7 +103,7 @@ describe('blocking', () => {
   it('shows a failure in the sheet', async () => {
     apiMock.onPost('/blocks').networkError();
 
-    confirmBlock();
+    await confirmBlock();
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/Can't connect/);
   });
@@ -115,7 +112,7 @@ describe('blocking', () => {
     apiMock.onDelete('/blocks/member-2').reply(204);
     renderWithProviders(<Menu />, { account: createAccount({ blockedUserIds: ['member-2'] }) });
 
-    pressButton('Unblock Omar');
+    await pressButton('Unblock Omar');
 
     expect(await screen.findByText('You unblocked Omar')).toBeOnTheScreen();
   });

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import type { Conversation } from '@/api/conversations';
+import type { Offer } from '@/api/offers';
 import { queryClient } from '@/api/queryClient';
 import { PagedList } from '@/components/PagedList';
 import { resetMemberData } from '@/features/session/memberData';
@@ -14,6 +15,7 @@ import {
   messagePhoto,
   VIEWER_ID,
 } from '@/testing/chatFactories';
+import { createOffer } from '@/testing/offerFactories';
 import { renderWithProviders } from '@/testing/renderWithProviders';
 
 import { applyNewMessage } from '../cacheUpdates';
@@ -86,6 +88,24 @@ it.each([
   ['This message was removed', { text: null, isRemoved: true }],
 ])('summarizes the last message as "%s"', async (expectedText, overrides) => {
   renderChats(createConversation({ lastMessage: createMessage(1, overrides) }));
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it.each<[string, Partial<Offer>]>([
+  ['Swap offer: Reading chair for Film camera', {}],
+  [
+    'Your offer: Film camera + JOD 10 for Reading chair',
+    { senderId: VIEWER_ID, amountMinor: 10_000 },
+  ],
+  ['Price offer: JOD 40', { kind: 'price', amountMinor: 40_000 }],
+  ['Counter-offer: JOD 40', { kind: 'price', amountMinor: 40_000, counteredOfferId: 'offer-0' }],
+  ['Accepted: JOD 40', { kind: 'price', amountMinor: 40_000, status: 'accepted' }],
+])('summarizes an offer as "%s"', async (expectedText, overrides) => {
+  apiMock.onGet('/offers/offer-1').reply(200, createOffer(overrides));
+  const lastMessage = createMessage(1, { text: null, offerId: 'offer-1' });
+
+  renderChats(createConversation({ lastMessage }));
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });

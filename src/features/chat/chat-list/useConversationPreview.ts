@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Conversation } from '@/api/conversations';
+import { useOfferSummary } from '@/features/offers/useOfferSummary';
 import type { ColorToken } from '@/lib/theme';
 
 import { useComposerDraft } from '../composerDrafts';
@@ -19,6 +20,7 @@ export function useConversationPreview(conversation: Conversation): Conversation
   const { id, lastMessage, otherMember, unreadCount } = conversation;
   const { t } = useTranslation('chat');
   const isTyping = useIsOtherMemberTyping(id);
+  const offerSummary = useOfferSummary(lastMessage?.offerId);
   const draft = useComposerDraft(id).trim();
   const unsentMessage = useOutboxStore((state) =>
     state.messages.findLast(({ conversationId }) => conversationId === id),
@@ -26,7 +28,7 @@ export function useConversationPreview(conversation: Conversation): Conversation
 
   if (isTyping) return { text: t('typing'), color: 'primary-text' };
   if (lastMessage && unreadCount > 0) {
-    return { text: getMessageSummary(lastMessage), color: 'foreground' };
+    return { text: offerSummary ?? getMessageSummary(lastMessage), color: 'foreground' };
   }
   if (unsentMessage) {
     const summary = getMessageSummary(unsentMessage);
@@ -36,6 +38,7 @@ export function useConversationPreview(conversation: Conversation): Conversation
   }
   if (draft) return { text: t('list.draft', { summary: draft }), color: 'primary-text' };
   if (!lastMessage) return { text: t('list.noMessages'), color: 'foreground-muted' };
+  if (offerSummary) return { text: offerSummary, color: 'foreground-muted' };
 
   const summary = getMessageSummary(lastMessage);
   const text = lastMessage.senderId === otherMember.id ? summary : t('list.own', { summary });

@@ -5,6 +5,7 @@ import { apiMock } from '@/testing/apiMock';
 import { messagePhoto, OTHER_MEMBER_ID } from '@/testing/chatFactories';
 import { createDeferred } from '@/testing/createDeferred';
 import { FakeChatServer } from '@/testing/fakeChatServer';
+import { pressButton } from '@/testing/forms';
 import { createMockServices } from '@/testing/mockServices';
 import { renderConversation } from '@/testing/renderConversation';
 import { socketMock } from '@/testing/socketMock';
@@ -15,17 +16,13 @@ function typeText(text: string): void {
   fireEvent.changeText(screen.getByLabelText('Message'), text);
 }
 
-function pressButton(name: string): void {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 async function attachPhoto(): Promise<void> {
   const services = createMockServices();
   jest
     .mocked(services.photoPicker.pickFromLibrary)
     .mockResolvedValue([{ uri: 'file:///gallery/chair.heic', width: 1600, height: 1200 }]);
   await renderConversation({ services });
-  pressButton('Attach a photo');
+  await pressButton('Attach a photo');
   fireEvent.press(await screen.findByText('Choose from gallery'));
 }
 
@@ -38,7 +35,7 @@ describe('text', () => {
     await renderConversation();
     typeText('  Hello \n');
 
-    pressButton('Send');
+    await pressButton('Send');
 
     await screen.findByTestId('status-sent');
     expect(server.messages).toMatchObject([{ text: 'Hello' }]);
@@ -58,7 +55,7 @@ describe('text', () => {
     await renderConversation();
     typeText(text);
 
-    pressButton('Send');
+    await pressButton('Send');
 
     expect(screen.getByText('Too long: 2,001 of 2,000 characters.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Message')).toHaveDisplayValue(text);
@@ -97,7 +94,7 @@ describe('text', () => {
     act(() => onlineManager.setOnline(false));
     typeText('Hello');
 
-    pressButton('Send');
+    await pressButton('Send');
 
     expect(screen.getByTestId('status-queued')).toBeOnTheScreen();
   });
@@ -107,7 +104,7 @@ describe('text', () => {
     await renderConversation();
     typeText('Hello');
 
-    pressButton('Send');
+    await pressButton('Send');
 
     expect(await screen.findByText("You can't message this member")).toBeOnTheScreen();
   });
@@ -140,10 +137,10 @@ describe('a photo', () => {
 describe('a location', () => {
   it('is sent where the member moved the pin', async () => {
     await renderConversation();
-    pressButton('Share my location');
+    await pressButton('Share my location');
     fireEvent(await screen.findByTestId('map'), 'pinChange', { lat: 31.96, lng: 35.9 });
 
-    pressButton('Send location');
+    await pressButton('Send location');
 
     await waitFor(() => expect(server.messages).toMatchObject([{ lat: 31.96, lng: 35.9 }]));
   });
@@ -153,7 +150,7 @@ describe('a location', () => {
     jest.mocked(services.deviceLocation.requestPermission).mockResolvedValue('blocked');
     await renderConversation({ services });
 
-    pressButton('Share my location');
+    await pressButton('Share my location');
 
     expect(await screen.findByRole('button', { name: /Open settings/i })).toBeOnTheScreen();
     expect(server.messages).toEqual([]);
@@ -167,7 +164,7 @@ it('asks for the notification permission at the first message', async () => {
   expect(services.push.requestPermission).not.toHaveBeenCalled();
   typeText('Hello');
 
-  pressButton('Send');
+  await pressButton('Send');
 
   await waitFor(() => expect(services.push.requestPermission).toHaveBeenCalledTimes(1));
 });
@@ -180,7 +177,7 @@ it('returns when the member unblocks the other member', async () => {
   });
   await renderConversation();
 
-  pressButton('Unblock');
+  await pressButton('Unblock');
 
   expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
 });

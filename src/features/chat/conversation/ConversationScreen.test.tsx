@@ -160,6 +160,22 @@ describe('live updates', () => {
     expect(screen.getByText('Connecting…')).toBeOnTheScreen();
   });
 
+  it('counts the messages that arrive while the member reads older ones', async () => {
+    server.addMessages(12);
+    await renderConversation();
+    fireEvent.scroll(screen.getByTestId('message-list'), {
+      nativeEvent: {
+        contentOffset: { x: 0, y: 400 },
+        contentSize: { width: 390, height: 1200 },
+        layoutMeasurement: { width: 390, height: 600 },
+      },
+    });
+
+    server.addMessages(2);
+
+    expect(await screen.findByRole('button', { name: /latest message.*2/ })).toBeOnTheScreen();
+  });
+
   it('renders only the new row when a message arrives', async () => {
     server.addMessages(12);
     const renderBody = jest.spyOn(messageBody, 'MessageBody');
@@ -180,6 +196,33 @@ describe('read state', () => {
     await renderConversation();
 
     await waitFor(() => expect(server.getUnreadCount()).toBe(0));
+  });
+
+  it('leaves messages unread when the history fails to load', async () => {
+    server.addMessages(3);
+    apiMock.onGet(`${conversationPath}/messages`).networkError();
+
+    await renderConversation();
+
+    expect(socketMock.getEmittedPayloads('message:read')).toEqual([]);
+  });
+
+  it('keeps a divider above the first message that was unread on opening', async () => {
+    server.addMessage({ senderId: VIEWER_ID });
+    server.addMessages(2);
+    await renderConversation();
+
+    server.addMessage();
+    await screen.findByText('Message 4');
+
+    const textsNewestFirst = screen.getAllByText(/^(Message \d|New messages)$/);
+    expect(textsNewestFirst.map(({ props }) => props.children)).toEqual([
+      'Message 4',
+      'Message 3',
+      'New messages',
+      'Message 2',
+      'Message 1',
+    ]);
   });
 
   it('leaves a message unread while the app is in the background', async () => {

@@ -1,6 +1,6 @@
 import { type ReactElement, useCallback, useRef, useState } from 'react';
-import { type FlatList, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { type FlatList, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Conversation } from '@/api/conversations';
@@ -8,6 +8,7 @@ import { OfflineBar } from '@/components/OfflineBar';
 import { FOOTER_PADDING, ScreenFooter } from '@/components/ScreenFooter';
 import { useRequestPushPermission } from '@/features/notifications/useRequestPushPermission';
 import { DealPrompt } from '@/features/reviews/DealPrompt';
+import { playHaptic } from '@/lib/haptics';
 
 import type { ChatMessage } from '../messageContent';
 import { enqueueMessage, type OutboxContent } from '../outbox/outboxStore';
@@ -19,9 +20,13 @@ import { ListingStatusBanner } from './ListingStatusBanner';
 import { ListingStrip } from './ListingStrip';
 import { MessageList } from './MessageList';
 import { MessageMenu } from './MessageMenu';
+import { useFirstUnreadId } from './useFirstUnreadId';
 import { useMessageHistory } from './useMessageHistory';
 import { useReadReceipts } from './useReadReceipts';
 import { useTimeline } from './useTimeline';
+
+/** Below this window height, the keyboard and the listing would leave no room for messages. */
+const MIN_TALL_WINDOW_HEIGHT = 700;
 
 interface ConversationViewProps {
   conversation: Conversation;
@@ -32,15 +37,25 @@ export function ConversationView({ conversation }: ConversationViewProps): React
   const history = useMessageHistory(conversation);
   const timeline = useTimeline(conversation, history.messages);
   const requestPushPermission = useRequestPushPermission();
-  useReadReceipts(conversation.id, history.messages);
+  const firstUnreadId = useFirstUnreadId(conversation, history.messages);
+  useReadReceipts(conversation.id, history.isLoaded ? history.messages : []);
+
+  // Hidden parts stay mounted, because the keyboard may belong to one of their sheets.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const { height: windowHeight } = useWindowDimensions();
+  const isListingHidden = isKeyboardVisible && windowHeight < MIN_TALL_WINDOW_HEIGHT;
 
   const listRef = useRef<FlatList<TimelineItem>>(null);
   const [menu, setMenu] = useState<{ message: ChatMessage; isOpen: boolean }>();
-  const openMenu = useCallback((message: ChatMessage) => setMenu({ message, isOpen: true }), []);
+  const openMenu = useCallback((message: ChatMessage) => {
+    playHaptic('selection');
+    setMenu({ message, isOpen: true });
+  }, []);
 
   const send = (content: OutboxContent): void => {
     enqueueMessage(conversation.id, content);
-    listRef.current?.scrollToOffset({ offset: 0 });
+    // The list moves its offset when the new row mounts, which would interrupt an animation.
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
     requestPushPermission();
   };
 
@@ -57,9 +72,11 @@ export function ConversationView({ conversation }: ConversationViewProps): React
         <View className="border-b border-border bg-surface" style={{ paddingTop: insets.top }}>
           <OfflineBar />
           <ConversationHeader conversation={conversation} />
-          <ListingStrip conversation={conversation} />
+          <View style={{ display: isListingHidden ? 'none' : 'flex' }}>
+            <ListingStrip conversation={conversation} />
+          </View>
         </View>
-        <ListingStatusBanner listing={conversation.listing} />
+        {!isListingHidden && <ListingStatusBanner listing={conversation.listing} />}
         {timeline.length === 0 ? (
           <ConversationIntro conversation={conversation} onSend={send} />
         ) : (
@@ -68,10 +85,13 @@ export function ConversationView({ conversation }: ConversationViewProps): React
             conversation={conversation}
             timeline={timeline}
             history={history}
+            firstUnreadId={firstUnreadId}
             onOpenMenu={openMenu}
           />
         )}
-        <DealPrompt conversation={conversation} />
+        <View style={{ display: isKeyboardVisible ? 'none' : 'flex' }}>
+          <DealPrompt conversation={conversation} />
+        </View>
         <ScreenFooter>
           <ConversationFooter conversation={conversation} onSend={send} />
         </ScreenFooter>

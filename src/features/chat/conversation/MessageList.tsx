@@ -8,10 +8,9 @@ import { ErrorBanner } from '@/components/ErrorBanner';
 import { IconButton } from '@/components/IconButton';
 import { Spinner } from '@/components/Spinner';
 
-import { getMemberName } from '../memberName';
 import { MessageRow } from '../message/MessageRow';
-import type { ChatMessage } from '../messageContent';
-import type { TimelineItem } from '../timeline';
+import { type ChatMessage, isOutboxMessage } from '../messageContent';
+import { countReceivedAfter, type TimelineItem } from '../timeline';
 import type { MessageHistory } from './useMessageHistory';
 
 /** Within this distance of the latest message, the list follows new messages. */
@@ -22,6 +21,7 @@ interface MessageListProps {
   conversation: Conversation;
   timeline: TimelineItem[];
   history: MessageHistory;
+  firstUnreadId: string | undefined;
   onOpenMenu: (message: ChatMessage) => void;
 }
 
@@ -34,15 +34,24 @@ export function MessageList({
   conversation,
   timeline,
   history,
+  firstUnreadId,
   onOpenMenu,
 }: MessageListProps): ReactElement {
   const { t } = useTranslation('chat');
-  const [isFollowing, setIsFollowing] = useState(true);
   const items = useMemo(() => [...timeline].reverse(), [timeline]);
-  const otherMemberName = getMemberName(conversation.otherMember);
+
+  // The key of the latest message when the member scrolled away from it, or null while following.
+  const [lastSeenKey, setLastSeenKey] = useState<string | null>(null);
+  const handleScroll = (offset: number): void =>
+    setLastSeenKey(offset < FOLLOW_DISTANCE ? null : (lastSeenKey ?? items[0]?.key ?? null));
 
   return (
     <View className="flex-1">
+      {history.error && (
+        <View className="px-4 py-2">
+          <ErrorBanner error={history.error} onRetry={history.retry} />
+        </View>
+      )}
       <FlatList
         ref={ref}
         testID="message-list"
@@ -53,34 +62,31 @@ export function MessageList({
             message={item.message}
             status={item.status}
             isFirstOfDay={item.isFirstOfDay}
-            otherMemberName={otherMemberName}
+            isFirstUnread={!isOutboxMessage(item.message) && item.message.id === firstUnreadId}
+            otherMember={conversation.otherMember}
             onOpenMenu={onOpenMenu}
           />
         )}
         initialNumToRender={15}
+        // Android detaches off-screen rows by default, which is unreliable under a transform.
+        removeClippedSubviews={false}
         maintainVisibleContentPosition={{
           minIndexForVisible: 0,
           autoscrollToTopThreshold: FOLLOW_DISTANCE,
         }}
-        onScroll={({ nativeEvent }) =>
-          setIsFollowing(nativeEvent.contentOffset.y < FOLLOW_DISTANCE)
-        }
+        onScroll={({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.y)}
         onEndReached={history.error ? undefined : history.loadOlder}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingVertical: 8 }}
         ListFooterComponent={<View className="py-2">{history.isLoading && <Spinner />}</View>}
       />
-      {history.error && (
-        <View className="absolute inset-x-4 top-2">
-          <ErrorBanner error={history.error} onRetry={history.retry} />
-        </View>
-      )}
-      {!isFollowing && (
+      {lastSeenKey !== null && (
         <View className="absolute bottom-3 end-3">
           <IconButton
             icon={ChevronDown}
             label={t('history.latest')}
+            badgeCount={countReceivedAfter(timeline, lastSeenKey)}
             onPress={() => ref.current?.scrollToOffset({ offset: 0 })}
           />
         </View>

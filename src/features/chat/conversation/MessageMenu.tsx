@@ -45,15 +45,19 @@ export function MessageMenu({
     });
   }
   if (isOutboxMessage(message) && message.status === 'failed') {
-    actions.push(
-      { label: t('actions.retry'), icon: RotateCw, onPress: () => retryMessage(message) },
-      {
-        label: t('actions.discard'),
-        icon: Trash,
-        isDestructive: true,
-        onPress: () => removeOutboxMessage(message.clientId),
-      },
-    );
+    actions.push({
+      label: t('actions.retry'),
+      icon: RotateCw,
+      onPress: () => retryMessage(message),
+    });
+  }
+  if (isOutboxMessage(message)) {
+    actions.push({
+      label: t('actions.discard'),
+      icon: Trash,
+      isDestructive: true,
+      onPress: () => removeOutboxMessage(message.clientId),
+    });
   }
   if (isReceived && !otherMember.isDeleted) actions.push(...safety.actions);
 

@@ -10,6 +10,7 @@ import { createMessagesQuery } from '../queries';
 export interface MessageHistory {
   /** Oldest first. Until the history has loaded, this is the conversation's last message alone. */
   messages: Message[];
+  isLoaded: boolean;
   /** Whether messages older than `messages` are being fetched. */
   isLoading: boolean;
   error: Error | null;
@@ -40,6 +41,7 @@ export function useMessageHistory({ id, lastMessage }: Conversation): MessageHis
 
   return {
     messages,
+    isLoaded: query.data !== undefined,
     isLoading:
       (query.isLoading && hasOlderMessages(messages)) ||
       (olderPage.isPending && !olderPage.isPaused),

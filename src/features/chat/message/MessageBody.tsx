@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/Text';
-import { OfferCard } from '@/features/offers/OfferCard';
 
 import { type ChatMessage, getMessageContent, isOutboxMessage } from '../messageContent';
 import { Bubble, type BubbleProps } from './Bubble';
 import { LocationBubble } from './LocationBubble';
+import { OfferBubble } from './OfferBubble';
 import { PhotoBubble } from './PhotoBubble';
 import { UnsentPhotoBubble } from './UnsentPhotoBubble';
 import { retryMessage } from '../outbox/outboxStore';
@@ -38,10 +38,10 @@ export function MessageBody({ message, bubble }: MessageBodyProps): ReactElement
     case 'location':
       return <LocationBubble {...props} pin={content} />;
     case 'offer':
-      return <OfferCard offerId={content.offerId} />;
+      return <OfferBubble {...props} offerId={content.offerId} />;
     case 'removed':
       return (
-        <Bubble {...props} onLongPress={undefined}>
+        <Bubble {...props}>
           <Text color="foreground-muted">{t('message.removed')}</Text>
         </Bubble>
       );

@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { Image } from 'expo-image';
@@ -7,6 +8,7 @@ import { rotateTokens } from '@/api/tokens';
 import { apiMock } from '@/testing/apiMock';
 import { CONVERSATION_ID, messagePhoto, VIEWER_ID } from '@/testing/chatFactories';
 import { FakeChatServer } from '@/testing/fakeChatServer';
+import { createOffer } from '@/testing/offerFactories';
 import { renderConversation } from '@/testing/renderConversation';
 
 import { enqueueMessage, getOutboxMessages, updateOutboxMessage } from '../outbox/outboxStore';
@@ -24,7 +26,8 @@ function addFailedMessage(): void {
 
 async function chooseMenuAction(messageText: string, actionLabel: string): Promise<void> {
   fireEvent(screen.getByText(messageText), 'longPress');
-  fireEvent.press(await screen.findByText(actionLabel));
+  const action = await screen.findByText(actionLabel);
+  await act(async () => fireEvent.press(action));
 }
 
 beforeEach(() => {
@@ -80,6 +83,59 @@ it('offers no report for an own message', async () => {
 
   await screen.findByText('Copy');
   expect(screen.queryByText(/^Report/)).not.toBeOnTheScreen();
+});
+
+it('deletes a queued message from its menu', async () => {
+  await renderConversation();
+  act(() => onlineManager.setOnline(false));
+  act(() => enqueueMessage(CONVERSATION_ID, { kind: 'text', text: 'Hello' }));
+
+  await chooseMenuAction('Hello', 'Delete message');
+
+  expect(getOutboxMessages()).toEqual([]);
+});
+
+describe('an offer', () => {
+  const offerFields = { kind: 'offer', text: null, offerId: 'offer-1' } as const;
+
+  beforeEach(() => void apiMock.onGet('/offers/offer-1').reply(200, createOffer()));
+
+  it('opens its menu on a long press', async () => {
+    server.addMessage(offerFields);
+    await renderConversation();
+
+    fireEvent(await screen.findByText('Swap offer'), 'longPress');
+
+    expect(await screen.findByText('Report message')).toBeOnTheScreen();
+  });
+
+  it('opens its menu from a button', async () => {
+    server.addMessage(offerFields);
+    await renderConversation();
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Message options' }));
+
+    expect(await screen.findByText('Block Omar')).toBeOnTheScreen();
+  });
+
+  it('has no menu once its sender is deleted', async () => {
+    server.conversation.otherMember.isDeleted = true;
+    server.addMessage(offerFields);
+
+    await renderConversation();
+
+    await screen.findByText('Swap offer');
+    expect(screen.queryByRole('button', { name: 'Message options' })).not.toBeOnTheScreen();
+  });
+
+  it('shows its sender whether it was read', async () => {
+    server.conversation.readSequenceNumber = 1;
+    server.addMessage({ ...offerFields, senderId: VIEWER_ID });
+
+    await renderConversation();
+
+    expect(await screen.findByRole('img', { name: 'Read' })).toBeOnTheScreen();
+  });
 });
 
 describe('a failed message', () => {

@@ -3,10 +3,12 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { Schemas } from '@/api/types';
 import { Text } from '@/components/Text';
 import { formatDay, formatTime } from '@/lib/dates';
 import { joinDetails } from '@/lib/format';
 
+import { getMemberName } from '../memberName';
 import {
   type ChatMessage,
   getMessageContent,
@@ -17,12 +19,14 @@ import {
 import type { MessageStatus } from '../timeline';
 import { FailureNote } from './FailureNote';
 import { MessageBody } from './MessageBody';
+import { UnreadDivider } from './UnreadDivider';
 
 interface MessageRowProps {
   message: ChatMessage;
   status: MessageStatus | null;
   isFirstOfDay: boolean;
-  otherMemberName: string;
+  isFirstUnread: boolean;
+  otherMember: Schemas['MemberSummary'];
   onOpenMenu: (message: ChatMessage) => void;
 }
 
@@ -31,17 +35,19 @@ export const MessageRow = memo(function MessageRow({
   message,
   status,
   isFirstOfDay,
-  otherMemberName,
+  isFirstUnread,
+  otherMember,
   onOpenMenu,
 }: MessageRowProps): ReactElement {
   const { t } = useTranslation('chat');
   const time = getMessageTime(message);
-  // The menu offers Report for a received message, Retry for a failed one, and Copy for text.
-  const hasMenu =
-    status === null || status === 'failed' || getMessageContent(message).kind === 'text';
+  const { kind } = getMessageContent(message);
+  const isReportable = status === null && kind !== 'removed' && !otherMember.isDeleted;
+  // The menu offers Copy for text, Delete for an unsent message, and Report for a received one.
+  const hasMenu = kind === 'text' || isOutboxMessage(message) || isReportable;
   const onLongPress = hasMenu ? () => onOpenMenu(message) : undefined;
   const label = joinDetails([
-    status ? t('message.you') : otherMemberName,
+    status ? t('message.you') : getMemberName(otherMember),
     getMessageSummary(message),
     formatTime(time),
     status && t(`status.${status}`),
@@ -60,6 +66,7 @@ export const MessageRow = memo(function MessageRow({
           {formatDay(time)}
         </Text>
       )}
+      {isFirstUnread && <UnreadDivider />}
       <MessageBody message={message} bubble={{ label, time, status, onLongPress }} />
       {isOutboxMessage(message) && status === 'failed' && <FailureNote message={message} />}
     </View>

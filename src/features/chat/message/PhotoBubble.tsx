@@ -1,11 +1,10 @@
 import { type ReactElement, useState } from 'react';
 
-import { createBearerHeaders } from '@/api/client';
-import { useAccessToken } from '@/api/tokens';
 import type { Schemas } from '@/api/types';
 import { Photo } from '@/components/Photo';
 import { PhotoViewer } from '@/components/PhotoViewer';
 
+import { usePrivatePhotoHeaders } from '../usePrivatePhotoHeaders';
 import { Bubble, type BubbleProps } from './Bubble';
 import { getBubbleAspectRatio } from './photoAspectRatio';
 
@@ -15,9 +14,7 @@ interface PhotoBubbleProps extends BubbleProps {
 
 export function PhotoBubble({ photo, ...bubbleProps }: PhotoBubbleProps): ReactElement {
   const [isViewerOpen, setIsViewerOpen] = useState(false);
-  // A message photo is private. A refreshed token changes `headers`, which reloads a failed image.
-  const accessToken = useAccessToken();
-  const headers = accessToken ? createBearerHeaders(accessToken) : undefined;
+  const headers = usePrivatePhotoHeaders();
 
   return (
     <>

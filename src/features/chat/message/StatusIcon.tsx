@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
+import type { ColorToken } from '@/lib/theme';
 
 import type { MessageStatus } from '../timeline';
 
@@ -23,21 +24,26 @@ interface StatusIconProps {
   isOnPrimary: boolean;
 }
 
-/** The read ticks sit on a filled pill, so that color is not their only difference. */
+/** The read ticks and the failure sit on a filled pill, so that color is not their only difference. */
 export function StatusIcon({ status, isOnPrimary }: StatusIconProps): ReactElement {
-  const isRead = status === 'read';
-  const color = isOnPrimary ? 'on-primary' : 'foreground-muted';
-  const readColor = isOnPrimary ? 'primary' : 'on-primary';
-
+  const { pillClassName, color } = getAppearance(status, isOnPrimary);
   return (
     <View
       testID={`status-${status}`}
-      className={clsx(
-        'h-4 w-5 items-center justify-center rounded-full',
-        isRead && (isOnPrimary ? 'bg-on-primary' : 'bg-primary'),
-      )}
+      className={clsx('h-4 w-5 items-center justify-center rounded-full', pillClassName)}
     >
-      <Icon icon={icons[status]} size={14} color={isRead ? readColor : color} />
+      <Icon icon={icons[status]} size={14} color={color} />
     </View>
   );
+}
+
+function getAppearance(
+  status: MessageStatus,
+  isOnPrimary: boolean,
+): { pillClassName?: string; color: ColorToken } {
+  if (status === 'failed') return { pillClassName: 'bg-danger', color: 'on-danger' };
+  if (status !== 'read') return { color: isOnPrimary ? 'on-primary' : 'foreground-muted' };
+  return isOnPrimary
+    ? { pillClassName: 'bg-on-primary', color: 'primary' }
+    : { pillClassName: 'bg-primary', color: 'on-primary' };
 }

@@ -202,6 +202,27 @@ it('keeps the client ID when the member retries a failed message', async () => {
   expect(getOutboxMessages()).toEqual([]);
 });
 
+it('removes a stored message from the outbox when every acknowledgement is lost', async () => {
+  dropEvents('message:ack');
+  sendText('Hello');
+
+  await advanceTime(ALL_ATTEMPTS_MS);
+
+  expect(getOutboxMessages()).toEqual([]);
+});
+
+it('does not send a message that is deleted while it waits for a connection', async () => {
+  socketMock.closeConnection('transport close');
+  sendText('Wrong chat');
+  sendText('Hello');
+
+  removeOutboxMessage(getOutboxMessages()[0]?.clientId ?? '');
+  await jest.advanceTimersByTimeAsync(500);
+  await advanceTime(ALL_ATTEMPTS_MS);
+
+  expect(getStoredTexts()).toEqual(['Hello']);
+});
+
 describe('a photo', () => {
   it('is uploaded once when its message needs a second attempt', async () => {
     apiMock.onPost('/media').reply(201, messagePhoto);

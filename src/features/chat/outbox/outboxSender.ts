@@ -16,23 +16,28 @@ const RETRY_DELAY_MS = 1_000;
 /** Makes one attempt. It resolves once the server has stored the message. */
 export type DeliverMessage = (message: OutboxMessage, signal: AbortSignal) => Promise<void>;
 
+interface Attempt {
+  clientId: string;
+  controller: AbortController;
+}
+
 /**
  * Delivers queued messages until the returned function is called. Each conversation has at most
  * one attempt in flight, which keeps its messages in order.
  */
 export function startOutboxSender(deliverMessage: DeliverMessage): () => void {
-  const attemptsByConversationId = new Map<string, AbortController>();
+  const attemptsByConversationId = new Map<string, Attempt>();
   let isStopped = false;
 
   function startAttempts(): void {
     if (isStopped || !onlineManager.isOnline()) return;
 
     for (const message of getOutboxMessages()) {
-      const { conversationId, status } = message;
+      const { clientId, conversationId, status } = message;
       if (status !== 'queued' || attemptsByConversationId.has(conversationId)) continue;
 
       const controller = new AbortController();
-      attemptsByConversationId.set(conversationId, controller);
+      attemptsByConversationId.set(conversationId, { clientId, controller });
       void runAttempt(message, controller.signal).then(() => {
         attemptsByConversationId.delete(conversationId);
         startAttempts();
@@ -45,7 +50,7 @@ export function startOutboxSender(deliverMessage: DeliverMessage): () => void {
       await deliverMessage(message, signal);
       removeOutboxMessage(message.clientId);
     } catch (error) {
-      // An attempt that ends because the device went offline or the session ended is not counted.
+      // An attempt is aborted by going offline, by signing out and by deleting its message.
       if (signal.aborted) return;
 
       const changes = getFailureChanges(message, error);
@@ -55,10 +60,20 @@ export function startOutboxSender(deliverMessage: DeliverMessage): () => void {
   }
 
   function abortAttempts(): void {
-    attemptsByConversationId.forEach((controller) => controller.abort());
+    attemptsByConversationId.forEach(({ controller }) => controller.abort());
   }
 
-  const unsubscribeFromOutbox = useOutboxStore.subscribe(startAttempts);
+  function abortDeletedAttempts(): void {
+    const clientIds = getOutboxMessages().map(({ clientId }) => clientId);
+    attemptsByConversationId.forEach(({ clientId, controller }) => {
+      if (!clientIds.includes(clientId)) controller.abort();
+    });
+  }
+
+  const unsubscribeFromOutbox = useOutboxStore.subscribe(() => {
+    abortDeletedAttempts();
+    startAttempts();
+  });
   const unsubscribeFromNetwork = onlineManager.subscribe((isOnline) =>
     isOnline ? startAttempts() : abortAttempts(),
   );

@@ -1,10 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { Schemas } from '@/api/types';
-import { getMemberStorageKey, onMemberDataReset } from '@/features/session/memberData';
+import { createMemberStore } from '@/features/session/createMemberStore';
 import type { StoredPhoto } from '@/services/photoStore';
 
 export type OutboxContent =
@@ -30,14 +27,10 @@ interface OutboxState {
   messages: OutboxMessage[];
 }
 
-export const useOutboxStore = create<OutboxState>()(
-  persist((): OutboxState => ({ messages: [] }), {
-    name: getMemberStorageKey('messageOutbox'),
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
+export const useOutboxStore = createMemberStore<OutboxState>(
+  { messages: [] },
+  { name: 'messageOutbox', version: 1 },
 );
-
-onMemberDataReset(() => useOutboxStore.setState({ messages: [] }));
 
 export function getOutboxMessages(): OutboxMessage[] {
   return useOutboxStore.getState().messages;

@@ -1,6 +1,5 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Offer } from '@/api/offers';
@@ -8,20 +7,20 @@ import { Photo } from '@/components/Photo';
 import { SwapPair, type SwapSide } from '@/components/SwapPair';
 import { Text } from '@/components/Text';
 import { useAccount } from '@/features/session/useAccount';
-import { formatPrice } from '@/lib/money';
 
 import { formatOfferSide } from '../formatOfferSide';
 import { getOfferSides, type OfferSide } from '../offerSides';
+import { formatOfferTerms } from '../offerText';
 
 const LIVE_STATUSES: Offer['status'][] = ['pending', 'accepted', 'completed'];
 
 interface OfferTermsViewProps {
   offer: Offer;
+  onNavigate?: () => void;
 }
 
 /** A swap that ended without a deal shrinks to one row, so that the current offer stands out. */
-export function OfferTermsView({ offer }: OfferTermsViewProps): ReactElement {
-  const { t } = useTranslation('offers');
+export function OfferTermsView({ offer, onNavigate }: OfferTermsViewProps): ReactElement {
   const router = useRouter();
   const { give, get } = getOfferSides(offer, useAccount().id);
   const { currency, sellerItem } = offer;
@@ -32,7 +31,10 @@ export function OfferTermsView({ offer }: OfferTermsViewProps): ReactElement {
     title: formatOfferSide(side, currency),
     links: side.items.map((item) => ({
       label: item.title,
-      onPress: () => router.push(`/listings/${item.listingId}`),
+      onPress: () => {
+        onNavigate?.();
+        router.push(`/listings/${item.listingId}`);
+      },
     })),
   });
 
@@ -54,7 +56,7 @@ export function OfferTermsView({ offer }: OfferTermsViewProps): ReactElement {
             variant={isLive ? 'title' : 'heading'}
             color={isLive ? 'foreground' : 'foreground-muted'}
           >
-            {formatPrice(offer.amountMinor, currency)}
+            {formatOfferTerms(offer)}
           </Text>
           <Text variant="secondary" color="foreground-muted" numberOfLines={2}>
             {sellerItem.title}
@@ -62,10 +64,7 @@ export function OfferTermsView({ offer }: OfferTermsViewProps): ReactElement {
         </View>
       ) : (
         <Text variant="secondary" color="foreground-muted" className="flex-1">
-          {t('card.swapSummary', {
-            give: formatOfferSide(give, currency),
-            get: formatOfferSide(get, currency),
-          })}
+          {formatOfferTerms(offer)}
         </Text>
       )}
     </View>

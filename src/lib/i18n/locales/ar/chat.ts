@@ -60,7 +60,7 @@ export const chat = {
     read: 'قُرئت',
     failed: 'لم تُرسل',
   },
-  history: { latest: 'الانتقال إلى آخر رسالة' },
+  history: { unread: 'رسائل جديدة', latest: 'الانتقال إلى آخر رسالة' },
   actions: {
     title: 'خيارات الرسالة',
     copy: 'نسخ',

@@ -4,6 +4,7 @@ export const offers = {
   youGet: 'تأخذ',
   sheet: {
     counterTitle: 'تقديم عرض بديل',
+    description: 'عند قبول العرض تُحجز الأغراض التي يشملها.',
     kind: 'نوع العرض',
     kinds: { price: 'عرض سعر', swap: 'عرض مقايضة' },
     askingPrice: 'السعر المطلوب: {{price}}',
@@ -62,6 +63,8 @@ export const offers = {
       member_unavailable: 'لا يمكن إتمام هذا العرض.',
     },
   },
+  current: { title: 'آخر عرض', viewOffer: 'فتح العرض', viewDeal: 'فتح الصفقة' },
+  summary: { line: '{{label}}: {{terms}}', own: 'عرضك' },
   actions: {
     accept: 'قبول',
     counter: 'عرض بديل',

@@ -56,7 +56,7 @@ export const chat = {
     read: 'Read',
     failed: 'Not sent',
   },
-  history: { latest: 'Go to the latest message' },
+  history: { unread: 'New messages', latest: 'Go to the latest message' },
   actions: {
     title: 'Message options',
     copy: 'Copy',

@@ -4,6 +4,7 @@ export const offers = {
   youGet: 'You get',
   sheet: {
     counterTitle: 'Make a counter-offer',
+    description: 'Accepting an offer reserves the items in it.',
     kind: 'Type of offer',
     kinds: { price: 'Offer a price', swap: 'Offer a swap' },
     askingPrice: 'Asking price: {{price}}',
@@ -62,6 +63,8 @@ export const offers = {
       member_unavailable: "This offer can't go ahead.",
     },
   },
+  current: { title: 'Latest offer', viewOffer: 'View offer', viewDeal: 'View deal' },
+  summary: { line: '{{label}}: {{terms}}', own: 'Your offer' },
   actions: {
     accept: 'Accept',
     counter: 'Counter',
