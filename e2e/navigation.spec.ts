@@ -35,3 +35,16 @@ test('an unknown link offers the way back to Browse', async ({ createMember, ope
 
   await expect(page.getByRole('tab', { name: 'Browse', selected: true })).toBeVisible();
 });
+
+test('a tapped notification closes the open sheet', async ({ createMember, openApp }) => {
+  const page = await openApp('/profile', { member: await createMember() });
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 1 });
+
+  await page.evaluate(() => {
+    const targetId = crypto.randomUUID();
+    window.fakePush.openNotification({ id: '1', kind: 'message', targetId, title: '', body: '' });
+  });
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+});

@@ -30,3 +30,9 @@ export function BottomSheetModal({ ref, onDismiss, children }: ModalProps): Reac
 export function useBottomSheetInternal(): null {
   return null;
 }
+
+const modalControls = { dismissAll: jest.fn() };
+
+export function useBottomSheetModal(): typeof modalControls {
+  return modalControls;
+}

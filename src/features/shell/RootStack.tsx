@@ -8,6 +8,7 @@ import { useSessionRevocation } from '@/features/session/sessionRevocation';
 import type { Launch } from './launchApp';
 import { useHomePathname } from './useHomePathname';
 import { useLocaleSync } from './useLocaleSync';
+import { useSheetDismissal } from './useSheetDismissal';
 
 /** Holds the route guards. A route that is not allowed opens the first one here that is. */
 export function RootStack({ returnPathname }: Launch): ReactElement {
@@ -17,6 +18,7 @@ export function RootStack({ returnPathname }: Launch): ReactElement {
   const isRestoringCache = useIsRestoring();
   useLocaleSync();
   useSessionRevocation();
+  useSheetDismissal();
 
   useEffect(() => {
     if (returnPathname) router.navigate(returnPathname);
