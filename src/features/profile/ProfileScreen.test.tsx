@@ -29,6 +29,16 @@ test('the rating, join date, home and radius are shown', async () => {
   expect(screen.getByText('Jabal Amman · 10 km')).toBeOnTheScreen();
 });
 
+test('the Saved row counts the favorites', async () => {
+  apiMock.onGet('/favorites/ids').reply(200, { listingIds: ['chair', 'lamp'] });
+
+  await renderProfile();
+
+  expect(await screen.findByRole('button', { name: 'Saved' })).toContainElement(
+    await screen.findByText('2'),
+  );
+});
+
 test.each([
   ['Layla', '/members/member-1'],
   ['Edit profile', '/edit-profile'],

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useScrollToTop } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Flag from 'lucide-react-native/icons/flag';
@@ -9,8 +9,9 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
@@ -18,8 +19,9 @@ import { ScrollScreen } from '@/components/ScrollScreen';
 import { PushPermissionBanner } from '@/features/notifications/PushPermissionBanner';
 import { AppearanceSettings } from '@/features/preferences/AppearanceSettings';
 import { NotificationSettings } from '@/features/preferences/NotificationSettings';
+import { useFavoriteCount } from '@/features/saved/favoriteQueries';
 import { useAccount } from '@/features/session/useAccount';
-import { formatDistance, joinDetails } from '@/lib/format';
+import { formatDistance, formatNumber, joinDetails } from '@/lib/format';
 
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { ProfileHeader } from './ProfileHeader';
@@ -28,10 +30,13 @@ import { SignOutSheet } from './SignOutSheet';
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation(['profile', 'legal']);
   const { homeLabel, radiusKm, isModerator } = useAccount();
+  const favoriteCount = useFavoriteCount();
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
   const [openSheet, setOpenSheet] = useState<'signOut' | 'deleteAccount' | null>(null);
 
   return (
-    <ScrollScreen>
+    <ScrollScreen ref={scrollRef}>
       <ProfileHeader />
       <ListGroup>
         <ListRow
@@ -40,7 +45,12 @@ export function ProfileScreen(): ReactElement {
           subtitle={joinDetails([homeLabel, formatDistance(radiusKm)])}
           onPress={() => router.push('/set-location')}
         />
-        <ListRow icon={Heart} title={t('saved')} onPress={() => router.push('/saved')} />
+        <ListRow
+          icon={Heart}
+          title={t('saved')}
+          value={favoriteCount > 0 ? formatNumber(favoriteCount) : undefined}
+          onPress={() => router.push('/saved')}
+        />
         {isModerator && (
           <ListRow icon={Flag} title={t('moderation')} onPress={() => router.push('/moderation')} />
         )}

@@ -1,4 +1,5 @@
 import {
+  queryOptions,
   useInfiniteQuery,
   useMutation,
   useQuery,
@@ -23,11 +24,19 @@ interface FavoriteChange {
   isFavorite: boolean;
 }
 
+const favoriteIdsQuery = queryOptions({
+  queryKey: savedKeys.favoriteIds,
+  queryFn: getFavoriteIds,
+  staleTime: IDS_STALE_TIME_MS,
+});
+
+export function useFavoriteCount(): number {
+  return useQuery(favoriteIdsQuery).data?.length ?? 0;
+}
+
 export function useIsFavorite(listingId: string): boolean {
   const { data } = useQuery({
-    queryKey: savedKeys.favoriteIds,
-    queryFn: getFavoriteIds,
-    staleTime: IDS_STALE_TIME_MS,
+    ...favoriteIdsQuery,
     select: (listingIds) => listingIds.includes(listingId),
   });
   return data ?? false;
