@@ -6,6 +6,9 @@ import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
+/** A badge sits on a photo or in a corner, where larger text would be cut off. */
+const MAX_BADGE_FONT_SCALE = 1.4;
+
 const tones = {
   surface: { className: 'bg-surface', color: 'foreground' },
   neutral: { className: 'bg-surface-muted', color: 'foreground-muted' },
@@ -35,7 +38,14 @@ export function Badge({ label, tone = 'neutral', icon, className }: BadgeProps):
       )}
     >
       {icon && <Icon icon={icon} size={13} color={color} />}
-      <Text variant="caption" weight="bold" color={color} numberOfLines={1} className="shrink">
+      <Text
+        variant="caption"
+        weight="bold"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_BADGE_FONT_SCALE}
+        className="shrink"
+      >
         {label}
       </Text>
     </View>

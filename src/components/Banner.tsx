@@ -3,6 +3,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import type { ColorToken } from '@/lib/theme';
+import { useHasLargeText } from '@/lib/useHasLargeText';
+
 import type { ButtonAction } from './Button';
 import { Icon } from './Icon';
 import { Spinner } from './Spinner';
@@ -35,6 +38,9 @@ export function Banner({
   isFullWidth = false,
 }: BannerProps): ReactElement {
   const { className, color } = tones[tone];
+  const hasLargeText = useHasLargeText();
+  const actionButton = action && <BannerAction color={color} {...action} />;
+
   return (
     <View
       className={clsx(
@@ -43,7 +49,7 @@ export function Banner({
         !isFullWidth && 'rounded-control',
       )}
     >
-      {icon && <Icon icon={icon} size={19} color={color} />}
+      {icon && !hasLargeText && <Icon icon={icon} size={19} color={color} />}
       <View className="flex-1 py-2.5">
         {title ? (
           <Text variant="caption" weight="bold" color={color}>
@@ -53,23 +59,33 @@ export function Banner({
         <Text role={tone === 'danger' ? 'alert' : undefined} weight="semibold">
           {message}
         </Text>
+        {actionButton && hasLargeText && <View className="items-start">{actionButton}</View>}
       </View>
-      {action && (
-        <Pressable
-          role="button"
-          disabled={action.isBusy}
-          onPress={() => action.onPress()}
-          className="min-h-11 min-w-11 max-w-[40%] justify-center active:opacity-60"
-        >
-          {action.isBusy ? (
-            <Spinner color={color} />
-          ) : (
-            <Text weight="bold" color={color} align="end">
-              {action.label}
-            </Text>
-          )}
-        </Pressable>
-      )}
+      {actionButton && !hasLargeText && <View className="max-w-[40%]">{actionButton}</View>}
     </View>
+  );
+}
+
+function BannerAction({
+  label,
+  onPress,
+  isBusy,
+  color,
+}: ButtonAction & { color: ColorToken }): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      disabled={isBusy}
+      onPress={() => onPress()}
+      className="min-h-11 min-w-11 justify-center active:opacity-60"
+    >
+      {isBusy ? (
+        <Spinner color={color} />
+      ) : (
+        <Text weight="bold" color={color} align="end">
+          {label}
+        </Text>
+      )}
+    </Pressable>
   );
 }

@@ -4,6 +4,9 @@ import { View } from 'react-native';
 import { BackButton, type BackIcon } from './BackButton';
 import { Text } from './Text';
 
+/** The header does not scroll away, so it leaves the height to the content. */
+const MAX_TITLE_FONT_SCALE = 1.4;
+
 interface ScreenHeaderProps {
   title?: string;
   trailing?: ReactNode;
@@ -24,7 +27,14 @@ export function ScreenHeader({
         <BackButton icon={backIcon} onPress={onBack} />
       </View>
       {title ? (
-        <Text role="heading" variant="heading" align="center" numberOfLines={2} className="shrink">
+        <Text
+          role="heading"
+          variant="heading"
+          align="center"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          className="shrink"
+        >
           {title}
         </Text>
       ) : null}

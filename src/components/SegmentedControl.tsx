@@ -41,7 +41,8 @@ export function SegmentedControl<Value extends string>({
           >
             <View
               className={clsx(
-                'min-h-[38px] grow justify-center rounded-xl px-0.5',
+                'min-h-[38px] grow justify-center rounded-xl',
+                hasEqualSegments ? 'px-0.5' : 'px-1.5',
                 isSelected ? 'bg-surface-raised' : 'bg-transparent',
               )}
             >

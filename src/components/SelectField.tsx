@@ -43,7 +43,7 @@ export function SelectField<Value extends string>({
           weight={selectedOption ? 'semibold' : 'regular'}
           color={selectedOption ? 'foreground' : 'foreground-muted'}
           numberOfLines={1}
-          className="flex-1"
+          className="flex-1 py-2"
         >
           {selectedOption?.label ?? placeholder}
         </Text>

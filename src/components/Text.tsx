@@ -6,8 +6,8 @@ import { getLanguageDirection } from '@/lib/i18n';
 import { containsArabic, getTextDirection } from '@/lib/text';
 import { useTheme, type ColorToken } from '@/lib/theme';
 import {
+  getMaxFontScale,
   getTextStyle,
-  MAX_FONT_SCALE,
   type FontWeight,
   type TextVariant,
 } from '@/lib/theme/typography';
@@ -48,7 +48,7 @@ export function Text({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       className={clsx(alignClasses[align], className)}
       style={[textStyle, style]}
       {...props}

@@ -9,6 +9,7 @@ import { BastaMark } from '@/components/BastaMark';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { LanguageToggle } from '@/features/preferences/LanguageToggle';
+import { useHasLargeText } from '@/lib/useHasLargeText';
 
 import { SwapIllustration } from './SwapIllustration';
 
@@ -16,6 +17,7 @@ export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const hasLargeText = useHasLargeText();
 
   return (
     <View
@@ -30,8 +32,11 @@ export function WelcomeScreen(): ReactElement {
         </Text>
         <LanguageToggle />
       </View>
-      <ScrollView contentContainerClassName="grow px-6 pb-6" alwaysBounceVertical={false}>
-        <SwapIllustration />
+      <ScrollView
+        contentContainerClassName="grow justify-end px-6 pb-6"
+        alwaysBounceVertical={false}
+      >
+        {!hasLargeText && <SwapIllustration />}
         <View className="gap-3">
           <Text role="heading" variant="display" color="on-brand">
             {t('welcome.title')}

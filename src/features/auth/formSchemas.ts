@@ -9,7 +9,7 @@ const RESET_CODE_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 const MAX_DISPLAY_NAME_LENGTH = 50;
 
-/** Catches slips of the finger. The server decides which addresses are valid. */
+/** Catches typing errors. The server decides which addresses are valid. */
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
 
 type TextSchema = z.ZodType<string, string>;

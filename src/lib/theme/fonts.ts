@@ -7,7 +7,7 @@ import { InstrumentSans_700Bold } from '@expo-google-fonts/instrument-sans/700Bo
 import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
 import { PlusJakartaSans_800ExtraBold } from '@expo-google-fonts/plus-jakarta-sans/800ExtraBold';
 
-/** The argument of `useFonts`. React Native needs one font family per weight. */
+/** React Native needs one font family per weight. */
 export const fontAssets = {
   IBMPlexSansArabic_400Regular,
   IBMPlexSansArabic_600SemiBold,

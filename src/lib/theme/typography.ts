@@ -13,6 +13,8 @@ interface VariantStyle {
   weight: FontWeight;
   /** Replaces the text font and tightens the letter spacing, in Latin script only. */
   headingFont?: FontFamily;
+  /** Replaces `MAX_FONT_SCALE`. Text that is already large grows less, as the system's does. */
+  maxFontScale?: number;
 }
 
 // Text sizes have one line height for both scripts, so that rows in different languages align.
@@ -20,18 +22,21 @@ const variantStyles: Record<TextVariant, VariantStyle> = {
   display: {
     fontSize: 36,
     lineHeight: { latin: 42, arabic: 54 },
+    maxFontScale: 1.3,
     weight: 'bold',
     headingFont: 'PlusJakartaSans_800ExtraBold',
   },
   title: {
     fontSize: 26,
     lineHeight: { latin: 34, arabic: 40 },
+    maxFontScale: 1.5,
     weight: 'bold',
     headingFont: 'PlusJakartaSans_800ExtraBold',
   },
   heading: {
     fontSize: 18,
     lineHeight: { latin: 25, arabic: 28 },
+    maxFontScale: 1.85,
     weight: 'bold',
     headingFont: 'PlusJakartaSans_700Bold',
   },
@@ -59,6 +64,10 @@ export const textFonts: Record<Script, Record<FontWeight, FontFamily>> = {
 const HEADING_LETTER_SPACING_EM = -0.008;
 
 export const MAX_FONT_SCALE = 2;
+
+export function getMaxFontScale(variant: TextVariant): number {
+  return variantStyles[variant].maxFontScale ?? MAX_FONT_SCALE;
+}
 
 export function getTextStyle(variant: TextVariant, script: Script, weight?: FontWeight): TextStyle {
   const { fontSize, lineHeight, weight: defaultWeight, headingFont } = variantStyles[variant];
