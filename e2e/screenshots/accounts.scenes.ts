@@ -73,3 +73,39 @@ for (const [name, titleKey] of [
     await capture(page, `profile-${name}`);
   });
 }
+
+test('sign in refused', async ({ openApp, t, capture }) => {
+  const page = await openApp('/sign-in');
+  await page.getByLabel(t('auth:fields.email')).fill('nobody@example.com');
+  await page.getByLabel(t('auth:fields.password'), { exact: true }).fill('wrong password');
+  await page.getByRole('button', { name: t('auth:signIn.submit'), exact: true }).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await capture(page, 'accounts-sign-in-refused');
+});
+
+test(
+  'profile offline with the longest name',
+  { tag: '@main' },
+  async ({ createMember, openApp, t, capture }) => {
+    const displayName = 'Abdulrahman Mohammed Al-Khatib Al-Husseini Jarrars';
+    const page = await openApp('/profile', { member: await createMember({ displayName }) });
+    await expect(page.getByText(displayName)).toBeVisible();
+    await page.context().setOffline(true);
+    await expect(page.getByText(t('offline.bar'))).toBeVisible();
+    await capture(page, 'profile-offline-longest-name');
+  },
+);
+
+test('edit profile sheets', async ({ openApp, t, capture }) => {
+  const page = await openApp('/profile', { member: await signInDemoMember('layla') });
+  await page.getByRole('button', { name: t('profile:edit.title') }).click();
+  await page.getByRole('button', { name: t('profile:edit.addPhoto') }).click();
+  await expect(page.getByRole('dialog')).toBeInViewport();
+  await capture(page, 'profile-edit-photo');
+
+  await page.getByRole('button', { name: t('cancel') }).click();
+  await page.getByLabel(t('auth:fields.displayName')).fill('Layla H.');
+  await page.getByRole('button', { name: t('back'), exact: true }).click();
+  await expect(page.getByText(t('profile:edit.discardTitle'))).toBeVisible();
+  await capture(page, 'profile-edit-discard');
+});

@@ -10,6 +10,7 @@ interface IconProps {
   icon: LucideIcon;
   size?: number;
   color?: ColorToken;
+  strokeWidth?: number;
   isFilled?: boolean;
   /** Flips a directional icon, such as an arrow, in a right-to-left layout. */
   isMirrored?: boolean;
@@ -19,13 +20,19 @@ export function Icon({
   icon: Glyph,
   size = 20,
   color = 'foreground',
+  strokeWidth = 2,
   isFilled = false,
   isMirrored = false,
 }: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View aria-hidden style={isMirrored && I18nManager.isRTL ? mirroredStyle : undefined}>
-      <Glyph size={size} color={colors[color]} fill={isFilled ? colors[color] : 'none'} />
+      <Glyph
+        size={size}
+        color={colors[color]}
+        strokeWidth={strokeWidth}
+        fill={isFilled ? colors[color] : 'none'}
+      />
     </View>
   );
 }

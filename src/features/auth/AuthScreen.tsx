@@ -16,7 +16,7 @@ interface AuthScreenProps {
 export function AuthScreen({ title, subtitle, footer, children }: AuthScreenProps): ReactElement {
   return (
     <FormScreen header={<ScreenHeader />} footer={footer}>
-      <View className="gap-1">
+      <View className="gap-1 pb-2">
         <Text role="heading" variant="title">
           {title}
         </Text>

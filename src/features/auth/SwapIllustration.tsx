@@ -5,13 +5,16 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Bike from 'lucide-react-native/icons/bike';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { I18nManager, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { ThemedView } from '@/lib/theme';
 
 const WIDTH = 342;
 const HEIGHT = 310;
+const TILT_DEGREES = 7;
+const CARD_SHADOW = '0 12px 28px rgba(0, 0, 0, 0.28)';
 
 const tones = {
   swap: { className: 'bg-swap-subtle', color: 'swap-text' },
@@ -22,9 +25,13 @@ const tones = {
 export function SwapIllustration(): ReactElement {
   const { t } = useTranslation('auth');
   const [scale, setScale] = useState(0);
+  // Transforms are not mirrored, and the cards lean apart in both layouts.
+  const tilt = I18nManager.isRTL ? -TILT_DEGREES : TILT_DEGREES;
 
   return (
-    <View
+    <ThemedView
+      // The brand background is the same in both themes, and dark cards lack contrast on it.
+      colorScheme="light"
       aria-hidden
       className="min-h-32 flex-1 items-center justify-center"
       onLayout={({ nativeEvent: { layout } }) =>
@@ -32,17 +39,17 @@ export function SwapIllustration(): ReactElement {
       }
     >
       <View className="absolute" style={{ width: WIDTH, height: HEIGHT, transform: [{ scale }] }}>
-        <View className="absolute start-1 top-6" style={{ transform: [{ rotate: '-7deg' }] }}>
+        <View className="absolute start-1 top-6" style={{ transform: [{ rotate: `${-tilt}deg` }] }}>
           <SampleCard icon={Armchair} tone="swap" title={t('welcome.chair')} kilometers={0.5} />
         </View>
-        <View className="absolute bottom-6 end-1" style={{ transform: [{ rotate: '7deg' }] }}>
+        <View className="absolute bottom-6 end-1" style={{ transform: [{ rotate: `${tilt}deg` }] }}>
           <SampleCard icon={Bike} tone="primary" title={t('welcome.bike')} kilometers={1} />
         </View>
         <View className="m-auto rounded-full border-[5px] border-brand bg-swap p-3.5">
           <Icon icon={ArrowLeftRight} size={26} color="on-swap" />
         </View>
       </View>
-    </View>
+    </ThemedView>
   );
 }
 
@@ -56,11 +63,11 @@ interface SampleCardProps {
 function SampleCard({ icon, tone, title, kilometers }: SampleCardProps): ReactElement {
   const { t } = useTranslation('auth');
   return (
-    <View className="w-[168px] rounded-card bg-surface p-2">
+    <View className="w-[168px] rounded-card bg-surface p-2" style={{ boxShadow: CARD_SHADOW }}>
       <View
         className={clsx('h-36 items-center justify-center rounded-control', tones[tone].className)}
       >
-        <Icon icon={icon} size={76} color={tones[tone].color} />
+        <Icon icon={icon} size={84} strokeWidth={1.4} color={tones[tone].color} />
       </View>
       <View className="px-1.5 pb-1 pt-2">
         <Text weight="bold" allowFontScaling={false}>

@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { colorScheme as nativeColorScheme, vars } from 'nativewind';
 import { createContext, useContext, useEffect, type ReactElement, type ReactNode } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { useColorScheme, View, type ViewProps } from 'react-native';
 
 import { palettes, type ColorScheme, type Palette } from './palettes';
 
@@ -36,10 +36,9 @@ interface ThemeProviderProps {
   children: ReactNode;
 }
 
-/** Applies a palette by replacing CSS variables, so that a theme change remounts nothing. */
 export function ThemeProvider({ preference, children }: ThemeProviderProps): ReactElement {
   const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const theme = themes[preference === 'system' ? systemColorScheme : preference];
+  const colorScheme = preference === 'system' ? systemColorScheme : preference;
 
   // The keyboard and system dialogs follow the native appearance.
   useEffect(() => {
@@ -47,11 +46,23 @@ export function ThemeProvider({ preference, children }: ThemeProviderProps): Rea
   }, [preference]);
 
   return (
+    <ThemedView colorScheme={colorScheme} className="flex-1 bg-background">
+      <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+      {children}
+    </ThemedView>
+  );
+}
+
+interface ThemedViewProps extends Omit<ViewProps, 'style'> {
+  colorScheme: ColorScheme;
+}
+
+/** Applies a palette by replacing CSS variables, so that a theme change remounts nothing. */
+export function ThemedView({ colorScheme, ...props }: ThemedViewProps): ReactElement {
+  const theme = themes[colorScheme];
+  return (
     <ThemeContext value={theme}>
-      <StatusBar style={theme.colorScheme === 'dark' ? 'light' : 'dark'} />
-      <View className="flex-1 bg-background" style={theme.variables}>
-        {children}
-      </View>
+      <View style={theme.variables} {...props} />
     </ThemeContext>
   );
 }

@@ -1,3 +1,3 @@
 export { fontAssets } from './fonts';
 export type { ColorScheme, ColorToken } from './palettes';
-export { ThemeProvider, useTheme, type ThemePreference } from './ThemeProvider';
+export { ThemedView, ThemeProvider, useTheme, type ThemePreference } from './ThemeProvider';
