@@ -1,4 +1,4 @@
-import { I18nManager, Linking, TextInput } from 'react-native';
+import { BackHandler, I18nManager, Linking, TextInput } from 'react-native';
 
 import { browserLayoutDirection } from '../fakes/browserLayoutDirection';
 
@@ -6,6 +6,7 @@ import { browserLayoutDirection } from '../fakes/browserLayoutDirection';
 
 const isRTL = browserLayoutDirection.getDirection() === 'rtl';
 
+Object.assign(BackHandler, { addEventListener: () => ({ remove: () => undefined }) });
 Object.assign(I18nManager, { isRTL, getConstants: () => ({ isRTL }) });
 Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
 Object.assign(Linking, {
