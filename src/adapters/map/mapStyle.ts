@@ -9,7 +9,7 @@ export const CIRCLE_FILL_ALPHA = '29';
 
 export const mapColors = {
   light: { land: '#EBEEE8', road: '#FFFFFF', park: '#D3E9D2', water: '#C3DEE4', label: '#566461' },
-  dark: { land: '#16211F', road: '#2A3937', park: '#17332A', water: '#0B1A20', label: '#9EADA9' },
+  dark: { land: '#0A1212', road: '#22302E', park: '#0F241D', water: '#0B222C', label: '#9EADA9' },
 } satisfies Record<ColorScheme, Record<string, string>>;
 
 function createGoogleMapStyle(colorScheme: ColorScheme): MapStyleElement[] {
