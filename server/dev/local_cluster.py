@@ -68,7 +68,15 @@ class LocalCluster:
         self.processes = [self.redis, self.worker, self.beat, *self.apis]
 
     def define_celery_process(self, name: str, *arguments: str) -> ManagedProcess:
-        command = [sys.executable, "-m", "celery", "-A", "basta.production:celery", name, *arguments]
+        command = [
+            sys.executable,
+            "-m",
+            "celery",
+            "-A",
+            "basta.production:celery",
+            name,
+            *arguments,
+        ]
         return ManagedProcess(command, self.environment, self.work_directory / f"{name}.log")
 
     def start_processes(self) -> None:
