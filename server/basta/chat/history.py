@@ -18,7 +18,7 @@ from basta.chat.expressions import (
 from basta.chat.models import Conversation, Message
 from basta.chat.schemas import MessageQuery
 from basta.core.errors import NotFoundError
-from basta.core.pagination import PageOfRows, PageQuery, filter_before_cursor, split_page
+from basta.core.pagination import PageOfRows, PageQuery, select_page, split_page
 from basta.listings.models import Listing
 
 
@@ -29,12 +29,8 @@ class ConversationDetails(NamedTuple):
     is_blocked_by_viewer: bool
 
 
-NEWEST_FIRST = (Conversation.last_activity_at.desc(), Conversation.id.desc())
-
-SELECT_LISTED_IDS = (
-    select(Conversation.id)
-    .where(IS_BUYER | (IS_SELLER & (Conversation.last_sequence_number > 0)))
-    .order_by(*NEWEST_FIRST)
+SELECT_LISTED_IDS = select(Conversation.id).where(
+    IS_BUYER | (IS_SELLER & (Conversation.last_sequence_number > 0))
 )
 SELECT_DETAILS = (
     select(Conversation, User, Message, IS_BLOCKED_BY_MEMBER)
@@ -45,7 +41,7 @@ SELECT_DETAILS = (
         & (Message.sequence_number == Conversation.last_sequence_number),
     )
     .where(Conversation.id.in_(bindparam("ids", expanding=True)), IS_MEMBER)
-    .order_by(*NEWEST_FIRST)
+    .order_by(Conversation.last_activity_at.desc(), Conversation.id.desc())
     .options(joinedload(Conversation.listing, innerjoin=True).joinedload(Listing.cover))
 )
 
@@ -54,9 +50,9 @@ def list_conversations(
     session: Session, user: User, query: PageQuery
 ) -> PageOfRows[ConversationDetails]:
     """List by last activity. A seller does not see a conversation that has no message."""
-    statement = SELECT_LISTED_IDS.where(
-        filter_before_cursor(query.cursor, Conversation.last_activity_at, Conversation.id)
-    ).limit(query.page_size + 1)
+    statement = select_page(
+        SELECT_LISTED_IDS, query, Conversation.last_activity_at, Conversation.id
+    )
     conversation_ids = list(session.scalars(statement, {"member_id": user.id}))
     return split_page(
         load_details(session, user, conversation_ids),

@@ -49,6 +49,8 @@ def mark_read(session: Session, user: User, conversation_id: UUID, sequence_numb
     unread_count = session.scalars(
         select(func.count()).where(is_received, Message.sequence_number > sequence_number)
     ).one()
+    # Under a block the read mark stays behind, so a lower `sequence_number` gets this far.
+    unread_count = min(unread_count, read_state.unread_count)
     read_state = replace(read_state, unread_count=unread_count)
     if has_block(session, conversation):
         conversation.set_read_state(user.id, read_state)

@@ -13,8 +13,8 @@ from basta.listing_management.access import lock_own_listing
 from basta.listing_management.content import build_photos, replace_photos, resolve_terms
 from basta.listing_management.queries import is_contact
 from basta.listing_management.schemas import ListingChanges
-from basta.listings.browse import resolve_point
 from basta.listings.models import Listing, ListingStatus
+from basta.listings.nearby import resolve_point
 from basta.listings.status import InvalidTransitionError, set_listing_status
 from basta.matching.tasks import enqueue_match_notifications
 from basta.offers.listing_changes import handle_listing_change

@@ -8,9 +8,9 @@ from basta.core.job_outbox import enqueue_job
 from basta.core.rate_limits import RateLimit, consume_rate_limit
 from basta.listing_management.content import build_photos, resolve_terms
 from basta.listing_management.schemas import NewListing
-from basta.listings.browse import resolve_point
 from basta.listings.filters import get_local_currency
 from basta.listings.models import Listing
+from basta.listings.nearby import resolve_point
 from basta.listings.public_point import compute_public_point
 from basta.matching.tasks import enqueue_match_notifications
 from basta.saved_searches.tasks import notify_saved_searches

@@ -8,30 +8,17 @@ from sqlalchemy import ColumnElement, FromClause, Select, select
 from sqlalchemy.orm import Session
 
 from basta.accounts.models import User
-from basta.core.errors import InvalidFieldsError
 from basta.core.geo import Point
 from basta.core.pagination import PageOfRows, filter_before_cursor, split_page
 from basta.listings.filters import LISTING_TYPES_BY_FILTER, get_viewer_currency
+from basta.listings.latitude_bands import filter_latitude_bands
 from basta.listings.models import Listing
-from basta.listings.nearby import filter_nearby, get_home_point
+from basta.listings.nearby import filter_nearby
 from basta.listings.schemas import CARD_LOADER_OPTIONS, BrowseQuery
 from basta.listings.visibility import exclude_hidden_owners
 from basta.search.terms import build_search_query, match_search_query
 
 RECENT_ROW_COUNT = 5000
-
-
-def resolve_point(user: User, lat: float | None, lng: float | None) -> Point:
-    """Return the given point, or the home of `user` when both coordinates are absent."""
-    if lat is not None and lng is not None:
-        return Point(lat, lng)
-    home_point = get_home_point(user)
-    if lat is None and lng is None and home_point:
-        return home_point
-    coordinates = {"lat": lat, "lng": lng}
-    raise InvalidFieldsError(
-        {name: "required" for name, value in coordinates.items() if value is None}
-    )
 
 
 def browse_listings(
@@ -72,9 +59,11 @@ def _search_listings(
 
     # MATERIALIZED stops the planner from walking the whole time index in search of a rare word.
     active_rows = _select_active_rows(query).subquery()
+    radius_km = query.radius_km or viewer.radius_km
+    band_filter = filter_latitude_bands(center, radius_km, active_rows.c.public_lat)
     matches = (
         select(active_rows.c.id, active_rows.c.created_at)
-        .where(*build_search_filters(active_rows))
+        .where(*build_search_filters(active_rows), band_filter)
         .cte("matches")
         .prefix_with("MATERIALIZED")
     )

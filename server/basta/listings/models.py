@@ -2,7 +2,16 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, UniqueConstraint, event, text
+from sqlalchemy import (
+    BigInteger,
+    CheckConstraint,
+    ForeignKey,
+    Index,
+    UniqueConstraint,
+    column,
+    event,
+    text,
+)
 from sqlalchemy.dialects.postgresql import TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -10,6 +19,7 @@ from basta.accounts.models import User
 from basta.core.clock import get_current_time
 from basta.core.geo import Point
 from basta.core.models import Base, CreationTime, PrimaryKey, constrain_to_literal
+from basta.listings.latitude_bands import build_band_key
 from basta.listings.public_point import compute_public_point
 from basta.media.models import Upload
 from basta.search.terms import build_search_vector
@@ -22,6 +32,8 @@ ListingType = Literal["sale", "exchange", "both"]
 ListingStatus = Literal["active", "reserved", "completed", "archived"]
 
 IS_ACTIVE = text("status = 'active'")
+# With these columns in its btree indexes, Browse finds a page without reading the table.
+FILTER_COLUMNS = ("category", "type", "price_minor", "currency", "owner_id")
 
 
 class Listing(Base):
@@ -37,19 +49,27 @@ class Listing(Base):
         CheckConstraint("status <> 'active' OR counterparty_id IS NULL", name="counterparty"),
         UniqueConstraint("owner_id", "client_id"),
         Index("ix_listings_owner", "owner_id", "status", "created_at", "id"),
-        # Browse filters on every column of this index, so a scan of it skips the table.
         Index(
             "ix_listings_active_newest",
-            *("created_at", "id", "public_lat", "public_lng"),
-            *("category", "type", "price_minor", "currency", "owner_id"),
+            *("created_at", "id", "public_lat", "public_lng", *FILTER_COLUMNS),
             postgresql_where=IS_ACTIVE,
         ),
-        Index("ix_listings_active_point", "public_lat", "public_lng", postgresql_where=IS_ACTIVE),
+        Index(
+            "ix_listings_active_point",
+            *("public_lat", "public_lng", "created_at", "id", *FILTER_COLUMNS),
+            postgresql_where=IS_ACTIVE,
+        ),
         Index(
             "ix_listings_active_text",
-            "search_vector",
+            *("search_vector", build_band_key(column("public_lat"))),
             postgresql_using="gin",
             postgresql_where=IS_ACTIVE,
+        ),
+        Index(
+            "ix_listings_active_swap_text",
+            *("search_vector", build_band_key(column("public_lat"))),
+            postgresql_using="gin",
+            postgresql_where=text("status = 'active' AND type <> 'sale'"),
         ),
     )
 

@@ -6,6 +6,7 @@ from typing import Any
 from sqlalchemy import ColumnElement, SQLColumnExpression, and_, func
 
 from basta.accounts.models import User
+from basta.core.errors import InvalidFieldsError
 from basta.core.geo import EARTH_RADIUS_KM, Point
 from basta.listings.models import Listing
 
@@ -16,6 +17,19 @@ def get_home_point(user: User) -> Point | None:
     if user.home_lat is None or user.home_lng is None:
         return None
     return Point(user.home_lat, user.home_lng)
+
+
+def resolve_point(user: User, lat: float | None, lng: float | None) -> Point:
+    """Return the given point, or the home of `user` when both coordinates are absent."""
+    if lat is not None and lng is not None:
+        return Point(lat, lng)
+    home_point = get_home_point(user)
+    if lat is None and lng is None and home_point:
+        return home_point
+    coordinates = {"lat": lat, "lng": lng}
+    raise InvalidFieldsError(
+        {name: "required" for name, value in coordinates.items() if value is None}
+    )
 
 
 def filter_nearby(

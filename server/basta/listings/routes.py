@@ -2,7 +2,8 @@ from apiflask import APIBlueprint
 
 from basta.accounts.authentication import get_current_user
 from basta.core.database import get_session
-from basta.listings.browse import browse_listings, resolve_point
+from basta.listings.browse import browse_listings
+from basta.listings.nearby import resolve_point
 from basta.listings.schemas import BrowseQuery, ListingPage
 from basta.listings.serializers import serialize_card_from
 

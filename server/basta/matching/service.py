@@ -1,10 +1,10 @@
 """The Swap matches list, computed on request."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from uuid import UUID
 
 from sqlalchemy import Select, literal, select, union_all
-from sqlalchemy.orm import Session, joinedload
+from sqlalchemy.orm import Session, aliased, joinedload
 
 from basta.accounts.models import User
 from basta.listings.errors import ListingUnavailableError
@@ -24,24 +24,14 @@ def list_matches(session: Session, user: User, listing_id: UUID | None) -> list[
     own_listings = {
         listing.id: listing for listing in _load_own_listings(session, user, listing_id)
     }
-    pair_queries = [
-        query for listing in own_listings.values() for query in _select_pairs(listing, user)
-    ]
-    if not pair_queries:
-        return []
-    pairs = union_all(*pair_queries).subquery()
-    rows = session.execute(
-        select(pairs.c.own_listing_id, Listing)
-        .join(pairs, pairs.c.id == Listing.id)
-        .order_by(Listing.created_at.desc(), pairs.c.own_listing_id)
-        .options(*CARD_LOADER_OPTIONS, joinedload(Listing.owner))
-    ).unique()
     matches = [
         match
-        for own_listing_id, other_listing in rows
+        for own_listing_id, other_listing in _load_pairs(session, user, own_listings.values())
         if (match := build_match(own_listings[own_listing_id], other_listing))
     ]
-    return sorted(matches, key=lambda match: match.sort_key)[:MAX_MATCH_COUNT]
+    best_matches = sorted(matches, key=lambda match: match.sort_key)[:MAX_MATCH_COUNT]
+    _load_covers_and_owners(session, [match.other_listing.id for match in best_matches])
+    return best_matches
 
 
 def _load_own_listings(session: Session, user: User, listing_id: UUID | None) -> Sequence[Listing]:
@@ -59,7 +49,22 @@ def _load_own_listings(session: Session, user: User, listing_id: UUID | None) ->
     return session.scalars(query).all()
 
 
-def _select_pairs(own_listing: Listing, user: User) -> Iterator[Select[UUID, UUID]]:
+def _load_pairs(
+    session: Session, user: User, own_listings: Iterable[Listing]
+) -> Iterable[tuple[UUID, Listing]]:
+    """Return each candidate with the ID of the own listing whose wants it may fit."""
+    queries = [query for listing in own_listings for query in _select_pairs(listing, user)]
+    if not queries:
+        return []
+    pairs = union_all(*queries).subquery()
+    return session.execute(
+        select(pairs.c.own_listing_id, aliased(Listing, pairs)).order_by(
+            pairs.c.created_at.desc(), pairs.c.own_listing_id
+        )
+    )
+
+
+def _select_pairs(own_listing: Listing, user: User) -> Iterator[Select[Listing, UUID]]:
     """Yield one query per group of candidates, so that one group cannot crowd out another."""
     alternatives = parse_wants(own_listing.wants or "").alternatives
     specific_alternatives = [item for item in alternatives if not item.is_wildcard]
@@ -71,3 +76,12 @@ def _select_pairs(own_listing: Listing, user: User) -> Iterator[Select[UUID, UUI
             .order_by(Listing.created_at.desc())
             .limit(MAX_CANDIDATE_COUNT)
         )
+
+
+def _load_covers_and_owners(session: Session, listing_ids: list[UUID]) -> None:
+    """Fill in the relationships of listings that the session already holds."""
+    session.scalars(
+        select(Listing)
+        .where(Listing.id.in_(listing_ids))
+        .options(*CARD_LOADER_OPTIONS, joinedload(Listing.owner))
+    ).all()

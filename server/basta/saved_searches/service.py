@@ -7,8 +7,8 @@ from sqlalchemy.orm import Session
 from basta.accounts.locking import lock_active_member
 from basta.accounts.models import User
 from basta.core.errors import ApiError, InvalidFieldsError, NotFoundError
-from basta.listings.browse import resolve_point
 from basta.listings.filters import get_viewer_currency
+from basta.listings.nearby import resolve_point
 from basta.listings.schemas import ListingFilters
 from basta.saved_searches.models import SavedSearch
 from basta.search.word_forms import extract_words
