@@ -4,7 +4,9 @@ from dataclasses import replace
 from uuid import UUID
 
 import limits
+from psycopg.errors import UniqueViolation
 from sqlalchemy import Uuid, bindparam, delete, exists, select
+from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
 from basta.accounts.blocks import MemberBlockedError
@@ -125,13 +127,24 @@ def append_message(session: Session, conversation: Conversation, message: Messag
     message.conversation_id = conversation.id
     message.sequence_number = conversation.last_sequence_number
     message.sent_at = conversation.last_activity_at
-    session.add(message)
-    session.flush()
+    insert_message(session, message)
 
     payload = serialize_message(message)
     MESSAGE_NEW.emit_to_user(session, recipient_id, payload)
     MESSAGE_NEW.emit_to_user(session, message.sender_id, payload)
     emit_unread_update(session, conversation, recipient_id)
+
+
+def insert_message(session: Session, message: Message) -> None:
+    """Insert `message`. A send into another conversation can take its `client_id` first."""
+    client_id = message.client_id
+    session.add(message)
+    try:
+        session.flush()
+    except IntegrityError as error:
+        if isinstance(error.orig, UniqueViolation):
+            raise ClientIdConflictError(client_id) from error
+        raise
 
 
 def remove_message(session: Session, message: Message) -> None:

@@ -5,9 +5,11 @@ listing's band beside its words, as an array because GIN has no operator class f
 """
 
 import math
+from typing import Any
 
 from sqlalchemy import ColumnElement, Double, SQLColumnExpression, cast, func
 from sqlalchemy.dialects.postgresql import ARRAY, array
+from sqlalchemy.sql.expression import Grouping
 
 from basta.core.geo import EARTH_RADIUS_KM, Point
 
@@ -15,8 +17,10 @@ from basta.core.geo import EARTH_RADIUS_KM, Point
 BANDS_PER_DEGREE = 20
 
 
-def build_band_key(lat_column: SQLColumnExpression[float]) -> ColumnElement[list[float]]:
-    return array([func.floor(lat_column * BANDS_PER_DEGREE)])
+def build_band_key(lat_column: SQLColumnExpression[float]) -> ColumnElement[Any]:
+    band_key: array[Any] = array([func.floor(lat_column * BANDS_PER_DEGREE)])
+    # CREATE INDEX requires the parentheses that `Grouping` adds.
+    return Grouping(band_key)
 
 
 def filter_latitude_bands(

@@ -61,7 +61,7 @@ def _load_pairs(
         select(pairs.c.own_listing_id, aliased(Listing, pairs)).order_by(
             pairs.c.created_at.desc(), pairs.c.own_listing_id
         )
-    )
+    ).unique()
 
 
 def _select_pairs(own_listing: Listing, user: User) -> Iterator[Select[Listing, UUID]]:

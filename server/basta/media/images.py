@@ -117,10 +117,7 @@ def _convert_to_opaque_8_bit(image: Image.Image) -> Image.Image:
 
 def _convert_to_srgb(image: Image.Image, icc_profile: bytes | None) -> Image.Image:
     transform = _build_srgb_transform(icc_profile, image.mode) if icc_profile else None
-    if transform:
-        return transform.apply(image)
-    # `convert` copies the pixels even when the mode is unchanged.
-    return image if image.mode == "RGB" else image.convert("RGB")
+    return transform.apply(image) if transform else image.convert("RGB")
 
 
 @lru_cache(maxsize=8)

@@ -157,14 +157,32 @@ def upgrade() -> None:
     op.create_index(
         "ix_listings_active_point",
         "listings",
-        ["public_lat", "public_lng"],
+        [
+            "public_lat",
+            "public_lng",
+            "created_at",
+            "id",
+            "category",
+            "type",
+            "price_minor",
+            "currency",
+            "owner_id",
+        ],
         unique=False,
         postgresql_where=sa.text("status = 'active'"),
     )
     op.create_index(
+        "ix_listings_active_swap_text",
+        "listings",
+        ["search_vector", sa.literal_column("(ARRAY[floor(public_lat * 20)])")],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_where=sa.text("status = 'active' AND type <> 'sale'"),
+    )
+    op.create_index(
         "ix_listings_active_text",
         "listings",
-        ["search_vector"],
+        ["search_vector", sa.literal_column("(ARRAY[floor(public_lat * 20)])")],
         unique=False,
         postgresql_using="gin",
         postgresql_where=sa.text("status = 'active'"),
@@ -758,6 +776,12 @@ def downgrade() -> None:
         table_name="listings",
         postgresql_using="gin",
         postgresql_where=sa.text("status = 'active'"),
+    )
+    op.drop_index(
+        "ix_listings_active_swap_text",
+        table_name="listings",
+        postgresql_using="gin",
+        postgresql_where=sa.text("status = 'active' AND type <> 'sale'"),
     )
     op.drop_index(
         "ix_listings_active_point",

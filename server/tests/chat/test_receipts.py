@@ -114,6 +114,17 @@ def test_reading_clears_the_unread_count_despite_a_block(seller, buyer, seller_c
     assert seller_chat.get_conversation()["unreadCount"] == 0
 
 
+def test_earlier_read_mark_does_not_raise_the_unread_count_under_a_block(
+    seller, buyer, seller_chat, create_block
+):
+    create_block(seller, buyer)
+    seller_chat.emit("message:read", sequenceNumber=5)
+
+    seller_chat.emit("message:read", sequenceNumber=2)
+
+    assert seller_chat.get_conversation()["unreadCount"] == 0
+
+
 @pytest.mark.parametrize("name", ["message:read", "message:delivered", "typing:start"])
 def test_another_member_changes_nothing(stranger, buyer_chat, seller_chat, name):
     ChatClient(stranger, buyer_chat.conversation_id).emit(name, sequenceNumber=5)

@@ -71,6 +71,16 @@ def test_client_id_of_another_conversation_is_refused(
     assert other_chat.send_text(clientId="same")["code"] == "client_id_conflict"
 
 
+def test_client_id_taken_after_the_check_is_a_conflict(
+    seller, buyer, buyer_chat, create_listing, create_conversation, monkeypatch
+):
+    buyer_chat.send_text(clientId="same")
+    other_chat = ChatClient(buyer, create_conversation(buyer, create_listing(seller))["id"])
+    monkeypatch.setattr("basta.chat.messages.check_message", lambda *_: None)
+
+    assert other_chat.send_text(clientId="same")["code"] == "client_id_conflict"
+
+
 def test_simultaneous_sends_and_retries_leave_no_gap_or_duplicate(
     seller, buyer, buyer_chat, open_session
 ):
