@@ -4,7 +4,7 @@ from typing import Any
 from uuid import UUID
 
 import flask_jwt_extended
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from basta.accounts.models import LoginSession, User
@@ -14,12 +14,15 @@ from basta.core.database import get_session
 SESSION_CLAIM = "sid"
 GENERATION_CLAIM = "gen"
 
+# Built once, because every request and socket event executes it.
+SELECT_SESSION_USER = (
+    select(User).join(LoginSession).where(LoginSession.id == bindparam("login_session_id"))
+)
+
 
 def find_session_user(session: Session, login_session_id: UUID) -> User | None:
     """Return the member, or None if the login session has been revoked."""
-    return session.scalar(
-        select(User).join(LoginSession).where(LoginSession.id == login_session_id)
-    )
+    return session.scalar(SELECT_SESSION_USER, {"login_session_id": login_session_id})
 
 
 @jwt_manager.user_lookup_loader

@@ -1,6 +1,7 @@
 """The indexed query that narrows the listings to those worth testing against a wants text."""
 
 from collections.abc import Sequence
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, and_, false, or_, select, true
 
@@ -15,10 +16,10 @@ from basta.search.terms import build_concept_query, build_search_query, match_se
 
 def select_candidates(
     listing: Listing, radius_km: float, alternatives: Sequence[Alternative]
-) -> Select[Listing]:
+) -> Select[UUID]:
     """Select other members' swap listings near `listing` that may fit one of `alternatives`."""
     band_filter = filter_latitude_bands(listing.public_point, radius_km, Listing.public_lat)
-    return select(Listing).where(
+    return select(Listing.id).where(
         filter_browsable(listing.owner_id),
         filter_nearby(listing.public_point, radius_km),
         Listing.type != "sale",

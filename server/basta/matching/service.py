@@ -4,7 +4,7 @@ from collections.abc import Iterable, Iterator, Sequence
 from uuid import UUID
 
 from sqlalchemy import Select, literal, select, union_all
-from sqlalchemy.orm import Session, aliased, joinedload
+from sqlalchemy.orm import Session, joinedload
 
 from basta.accounts.models import User
 from basta.listings.errors import ListingUnavailableError
@@ -58,13 +58,13 @@ def _load_pairs(
         return []
     pairs = union_all(*queries).subquery()
     return session.execute(
-        select(pairs.c.own_listing_id, aliased(Listing, pairs)).order_by(
-            pairs.c.created_at.desc(), pairs.c.own_listing_id
-        )
+        select(pairs.c.own_listing_id, Listing)
+        .join(pairs, pairs.c.id == Listing.id)
+        .order_by(Listing.created_at.desc(), pairs.c.own_listing_id)
     ).unique()
 
 
-def _select_pairs(own_listing: Listing, user: User) -> Iterator[Select[Listing, UUID]]:
+def _select_pairs(own_listing: Listing, user: User) -> Iterator[Select[UUID, UUID]]:
     """Yield one query per group of candidates, so that one group cannot crowd out another."""
     alternatives = parse_wants(own_listing.wants or "").alternatives
     specific_alternatives = [item for item in alternatives if not item.is_wildcard]

@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session, joinedload
 
@@ -57,11 +58,13 @@ def notify_new_matches(session: Session, listing_id: UUID) -> None:
 
 def _find_mutual_matches(session: Session, listing: Listing) -> list[Match]:
     alternatives = parse_wants(listing.wants or "").alternatives
-    candidates = session.scalars(
+    candidate_ids = (
         select_candidates(listing, MAX_RADIUS_KM, alternatives)
         .order_by(Listing.created_at.desc())
         .limit(MAX_CANDIDATE_COUNT)
-        .options(joinedload(Listing.owner))
+    )
+    candidates = session.scalars(
+        select(Listing).where(Listing.id.in_(candidate_ids)).options(joinedload(Listing.owner))
     )
     matches = [
         match
