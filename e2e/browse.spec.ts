@@ -27,7 +27,7 @@ async function setRadius(page: Page, radiusKm: number): Promise<void> {
   await page.mouse.up();
 }
 
-test('a card shows 5 km, and disappears when the radius becomes 3 km (check 4)', async ({
+test('acceptance check 4: a card shows 5 km, and disappears when the radius becomes 3 km', async ({
   createMember,
   home,
   openApp,
@@ -45,7 +45,7 @@ test('a card shows 5 km, and disappears when the radius becomes 3 km (check 4)',
   await expect(page.getByText('Nothing nearby yet')).toBeVisible();
 });
 
-test('a listing that its owner reserves is hidden from Browse (check 7)', async ({
+test('acceptance check 7: a listing that its owner reserves is hidden from Browse', async ({
   createMember,
   openApp,
 }) => {

@@ -18,6 +18,10 @@ test('grid and filters', { tag: '@main' }, async ({ openApp, t, capture }) => {
   await page.getByRole('dialog').getByText(t('listings:categories.home')).click();
   await page.getByLabel(t('browse:filters.maxPrice')).fill('50');
   await capture(page, 'browse-filters');
+
+  await page.getByRole('button', { name: t('browse:filters.apply') }).click();
+  await expect(page.getByText('Cruiser skateboard')).toBeHidden();
+  await capture(page, 'browse-filters-applied');
 });
 
 test('search', async ({ openApp, t, capture }) => {

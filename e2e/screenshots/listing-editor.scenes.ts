@@ -1,4 +1,4 @@
-import { expect, test } from './sceneTest';
+import { expect, signInDemoMember, test } from './sceneTest';
 import { API_URL } from '../support/environment';
 import { pickPhotos } from '../support/images';
 
@@ -54,3 +54,19 @@ test(
     await capture(page, 'editor-location');
   },
 );
+
+test('editing a listing', async ({ openApp, t, capture }) => {
+  const page = await openApp('/mine', { member: await signInDemoMember('layla') });
+  await page.getByText('Nikkormat film camera').click();
+  await page.getByRole('button', { name: t('edit'), exact: true }).click();
+  await page.getByLabel(t('editor:price'), { exact: true }).fill('110');
+  await capture(page, 'editor-edit');
+
+  await page.context().setOffline(true);
+  await page.getByText(t('editor:location.privacy')).scrollIntoViewIfNeeded();
+  await capture(page, 'editor-edit-offline');
+
+  await page.getByRole('button', { name: t('close') }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await capture(page, 'editor-edit-unsaved');
+});

@@ -1,9 +1,14 @@
 import { expect, signInDemoMember, test } from './sceneTest';
+import { API_URL } from '../support/environment';
 
 test('swap matches', { tag: '@main' }, async ({ openApp, t, capture }) => {
   const page = await openApp('/matches', { member: await signInDemoMember('layla') });
   await expect(page.getByText(t('matches:mutualIntro'))).toBeVisible();
   await capture(page, 'matches-list');
+
+  await page.getByText(t('matches:mutualIntro')).hover();
+  await page.mouse.wheel(0, 800);
+  await capture(page, 'matches-list-scrolled');
 
   await page
     .getByRole('button', { name: t('matches:offer') })
@@ -11,6 +16,14 @@ test('swap matches', { tag: '@main' }, async ({ openApp, t, capture }) => {
     .click();
   await expect(page.getByRole('checkbox', { checked: true })).toBeVisible();
   await capture(page, 'matches-offer');
+});
+
+test('swap matches loading', async ({ createPage, capture }) => {
+  const page = await createPage({ member: await signInDemoMember('layla') });
+  await page.route(`${API_URL}/matches*`, () => undefined);
+  await page.goto('/matches');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture(page, 'matches-loading');
 });
 
 test('no swap matches', async ({ createMember, openApp, t, capture }) => {

@@ -26,4 +26,8 @@ test('no saved items', async ({ createMember, openApp, t, capture }) => {
   const page = await openApp('/saved', { member: await createMember() });
   await expect(page.getByText(t('saved:favorites.emptyTitle'))).toBeVisible();
   await capture(page, 'saved-empty');
+
+  await page.getByText(t('saved:searches.title'), { exact: true }).click();
+  await expect(page.getByText(t('saved:searches.emptyTitle'))).toBeVisible();
+  await capture(page, 'saved-empty-searches');
 });

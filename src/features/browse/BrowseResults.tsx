@@ -1,6 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import { useEffect, useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { PullToRefresh } from '@/components/PullToRefresh';
 import { QueryState } from '@/components/QueryState';
@@ -37,12 +38,18 @@ export function BrowseResults(): ReactElement {
       }
     >
       {(listings) => (
-        <ListingGrid
-          ref={gridRef}
-          listings={listings}
-          query={query}
-          ListHeaderComponent={<SearchSummary filters={filters} />}
-        />
+        // The previous cards are dimmed while the next search loads.
+        <View
+          aria-busy={query.isPlaceholderData}
+          className={query.isPlaceholderData ? 'flex-1 opacity-50' : 'flex-1 opacity-100'}
+        >
+          <ListingGrid
+            ref={gridRef}
+            listings={listings}
+            query={query}
+            ListHeaderComponent={<SearchSummary filters={filters} />}
+          />
+        </View>
       )}
     </QueryState>
   );

@@ -1,16 +1,17 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { RefreshControl } from 'react-native';
+import { BackHandler, RefreshControl } from 'react-native';
 
 import type { ListingSummary } from '@/api/listings';
 import { apiMock } from '@/testing/apiMock';
 import { createAccount } from '@/testing/createAccount';
 import { createListing } from '@/testing/createListing';
+import { pressButton } from '@/testing/forms';
 import { renderWithProviders } from '@/testing/renderWithProviders';
 
 import { BrowseScreen } from './BrowseScreen';
-import { clearSearch } from './browseStore';
+import { clearSearch, submitSearchText, updateFilters } from './browseStore';
 import { addRecentSearch, clearRecentSearches } from './recentSearchStore';
 
 const chair = createListing();
@@ -30,10 +31,6 @@ async function renderLoadedScreen(): Promise<void> {
   await screen.findByText('Reading chair');
 }
 
-function pressButton(name: string | RegExp): void {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 beforeEach(() => {
   clearSearch();
   clearRecentSearches();
@@ -51,7 +48,7 @@ describe('the grid', () => {
   test('opens the listing of a pressed card', async () => {
     await renderLoadedScreen();
 
-    pressButton(/^Reading chair/);
+    await pressButton(/^Reading chair/);
 
     expect(router.push).toHaveBeenCalledWith('/listings/listing-1');
   });
@@ -69,6 +66,14 @@ describe('the grid', () => {
     renderWithProviders(<BrowseScreen />);
 
     expect(await screen.findByText('City bike')).toBeVisible();
+  });
+
+  test('names the active filters above their results', async () => {
+    updateFilters({ category: 'sports', type: 'sale', maxPrice: 50_000, currency: 'JOD' });
+
+    await renderLoadedScreen();
+
+    expect(screen.getByText('Sports · For sale · Up to JOD 50')).toBeVisible();
   });
 
   test('reloads when it is pulled', async () => {
@@ -96,7 +101,7 @@ describe('states', () => {
     await screen.findByText("Couldn't load this");
     replyWithListings([chair]);
 
-    pressButton('Try again');
+    await pressButton('Try again');
 
     expect(await screen.findByText('Reading chair')).toBeVisible();
   });
@@ -108,7 +113,7 @@ describe('states', () => {
     await screen.findByText('Nothing nearby yet');
     replyWithListings([chair]);
 
-    pressButton('Widen to 25 km');
+    await pressButton('Widen to 25 km');
 
     expect(await screen.findByText('Reading chair')).toBeVisible();
   });
@@ -153,13 +158,25 @@ describe('search', () => {
     expect(await screen.findByText('Nothing within 10 km matches “piano”.')).toBeVisible();
   });
 
+  test("Android's back button clears the text", async () => {
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    submitSearchText('chair');
+    await renderLoadedScreen();
+
+    await act(async () =>
+      addEventListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }),
+    );
+
+    expect(screen.getByRole('searchbox')).toHaveDisplayValue('');
+  });
+
   test('repeats a recent search', async () => {
     addRecentSearch('bike');
     await renderLoadedScreen();
     replyWithListings([bike]);
     fireEvent(screen.getByRole('searchbox'), 'focus');
 
-    pressButton('bike');
+    await pressButton('bike');
 
     expect(await screen.findByText('City bike')).toBeVisible();
     expect(screen.getByRole('searchbox')).toHaveDisplayValue('bike');
@@ -169,10 +186,10 @@ describe('search', () => {
 describe('the filter sheet', () => {
   test('sends the maximum price in minor units', async () => {
     await renderLoadedScreen();
-    pressButton('Filters');
+    await pressButton('Filters');
     fireEvent.changeText(screen.getByLabelText('Maximum price'), '١٢٫٥');
 
-    pressButton('Show results');
+    await pressButton('Show results');
 
     await waitFor(() =>
       expect(getSearchRequests().at(-1)).toMatchObject({ maxPrice: 12_500, currency: 'JOD' }),
@@ -181,21 +198,21 @@ describe('the filter sheet', () => {
 
   test('explains an ambiguous price', async () => {
     await renderLoadedScreen();
-    pressButton('Filters');
+    await pressButton('Filters');
     fireEvent.changeText(screen.getByLabelText('Maximum price'), '1,250');
 
-    pressButton('Show results');
+    await pressButton('Show results');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/thousands or decimals/);
   });
 
   test('counts the active filters on its button', async () => {
     await renderLoadedScreen();
-    pressButton('Filters');
+    await pressButton('Filters');
     fireEvent.press(screen.getByRole('radio', { name: 'Swap' }));
     fireEvent.changeText(screen.getByLabelText('Maximum price'), '50');
 
-    pressButton('Show results');
+    await pressButton('Show results');
 
     expect(await screen.findByRole('button', { name: 'Filters, 2' })).toBeVisible();
   });

@@ -10,7 +10,7 @@ import { updateFilters, useBrowseStore } from './browseStore';
 export function CategoryChips(): ReactElement {
   const { t } = useTranslation('browse');
   const category = useBrowseStore((state) => state.filters.category);
-  const options = [{ value: null, label: t('allCategories') }, ...useCategoryOptions()];
+  const options = useCategoryOptions();
 
   return (
     <ScrollView
@@ -22,10 +22,16 @@ export function CategoryChips(): ReactElement {
       className="shrink-0 grow-0"
       contentContainerClassName="gap-2 px-4 py-2.5"
     >
-      {options.map(({ value, label }) => (
+      <Chip
+        label={t('allCategories')}
+        isSelected={category === null}
+        onPress={() => updateFilters({ category: null })}
+      />
+      {options.map(({ value, label, icon }) => (
         <Chip
-          key={label}
+          key={value}
           label={label}
+          icon={icon}
           isSelected={value === category}
           onPress={() => updateFilters({ category: value })}
         />

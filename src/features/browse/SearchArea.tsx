@@ -1,6 +1,7 @@
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type TextInput } from 'react-native';
+import { BackHandler, View, type TextInput } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { SearchField } from '@/components/SearchField';
@@ -36,6 +37,21 @@ export function SearchArea({ children }: SearchAreaProps): ReactElement {
     addRecentSearch(searchText);
     if (!showsRecentSearches) setIsSearching(false);
   };
+
+  // Android's back button ends the search before it leaves the app.
+  const isSearchOpen = showsRecentSearches || searchText !== '';
+  useFocusEffect(
+    useCallback(() => {
+      if (!isSearchOpen) return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        inputRef.current?.blur();
+        setIsSearching(false);
+        submitSearchText('');
+        return true;
+      });
+      return () => subscription.remove();
+    }, [isSearchOpen]),
+  );
 
   return (
     <>

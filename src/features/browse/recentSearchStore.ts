@@ -1,17 +1,11 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
-
-import { getMemberStorageKey, onMemberDataReset } from '@/features/session/memberData';
+import { createMemberStore } from '@/features/session/createMemberStore';
 
 const MAX_RECENT_SEARCH_COUNT = 6;
 
 /** `searches` is ordered newest first. */
-export const useRecentSearchStore = create<{ searches: string[] }>()(
-  persist(() => ({ searches: [] as string[] }), {
-    name: getMemberStorageKey('recentSearches'),
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
+export const useRecentSearchStore = createMemberStore<{ searches: string[] }>(
+  { searches: [] },
+  { name: 'recentSearches', version: 1 },
 );
 
 export function addRecentSearch(searchText: string): void {
@@ -26,5 +20,3 @@ export function addRecentSearch(searchText: string): void {
 export function clearRecentSearches(): void {
   useRecentSearchStore.setState({ searches: [] });
 }
-
-onMemberDataReset(clearRecentSearches);

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type * as React from 'react';
 
 import type * as ListingCardModule from '@/features/listings/ListingCard';
@@ -35,7 +35,7 @@ async function renderGrid(listingCount: number): Promise<void> {
   await screen.findByText('Item 0');
 }
 
-afterEach(clearSearch);
+afterEach(() => act(clearSearch));
 
 test('a keystroke in the search field renders no card', async () => {
   await renderGrid(10);

@@ -61,6 +61,7 @@ export function DetailFields({ form }: { form: ListingForm }): ReactElement {
           control={control}
           name="wants"
           label={t('wants.label')}
+          hint={t('wantsHint')}
           placeholder={t('wants.placeholder')}
         />
       )}

@@ -1,6 +1,6 @@
 import { usePreventRemove } from 'expo-router/react-navigation';
 import Info from 'lucide-react-native/icons/info';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -27,6 +27,12 @@ export function EditListingForm({ listing }: { listing: Listing }): ReactElement
   const [stage, setStage] = useState<'editing' | 'confirmingExit' | 'exiting'>('editing');
 
   usePreventRemove(isDirty && stage !== 'exiting', () => setStage('confirmingExit'));
+
+  // The form opens on the cached listing, which an edit on another device may have outdated.
+  const refreshValues = useEffectEvent(() => {
+    if (!isDirty) form.reset(createValuesFromListing(listing));
+  });
+  useEffect(() => refreshValues(), [listing.updatedAt]);
 
   // Navigation waits for the render that has lifted the guard.
   useEffect(() => {

@@ -2,8 +2,11 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router, useLocalSearchParams } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 
+import { queryClient } from '@/api/queryClient';
+import { listingKeys } from '@/features/listings/queryKeys';
 import { apiMock } from '@/testing/apiMock';
 import { createListing } from '@/testing/createListing';
+import { pressButton } from '@/testing/forms';
 import { renderWithProviders } from '@/testing/renderWithProviders';
 
 import { EditListingScreen } from './EditListingScreen';
@@ -22,10 +25,6 @@ beforeEach(() => {
 async function changeTitle(): Promise<void> {
   renderWithProviders(<EditListingScreen />);
   fireEvent.changeText(await screen.findByLabelText('Title'), 'Oak reading chair');
-}
-
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 function isLeavingPrevented(): boolean | undefined {
@@ -53,6 +52,15 @@ test('saves the change, and the other fields as they were', async () => {
     lat,
     lng,
   });
+});
+
+test('an outdated cached listing gives way to the current one', async () => {
+  const outdatedListing = { ...LISTING, title: 'Old title', updatedAt: '2026-04-01T09:00:00Z' };
+  queryClient.setQueryData(listingKeys.detail(LISTING.id), outdatedListing);
+
+  renderWithProviders(<EditListingScreen />);
+
+  expect(await screen.findByDisplayValue(LISTING.title)).toBeVisible();
 });
 
 test('a refused save is explained and keeps the change', async () => {
@@ -83,6 +91,7 @@ test('an unchanged form closes without a question', async () => {
 
 test('removing a photo counts as a change', async () => {
   renderWithProviders(<EditListingScreen />);
+  await screen.findByLabelText('Title');
 
   await pressButton('Photo 2');
   await pressButton('Remove photo');

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import type { Listing, NewListing } from '@/api/listings';
@@ -9,6 +9,7 @@ import { Text } from '@/components/Text';
 import { useIsOnline } from '@/lib/useIsOnline';
 
 import { DetailFields } from './DetailFields';
+import { InvalidFieldsSummary } from './InvalidFieldsSummary';
 import { LocationField } from './LocationField';
 import { PhotosField } from './PhotosField';
 import type { ListingForm } from './useListingForm';
@@ -39,6 +40,7 @@ export function ListingEditor({
 }: ListingEditorProps): ReactElement {
   const isOnline = useIsOnline();
   const uploads = usePhotoUploads(form);
+  const [pendingPhotoCount, setPendingPhotoCount] = useState(0);
   const { submitForm, isSaving, error } = useSaveListing({ form, uploads, sendListing, onSaved });
 
   const footer = (
@@ -50,7 +52,13 @@ export function ListingEditor({
           {offlineMessage}
         </Text>
       )}
-      <Button label={submitLabel} onPress={submitForm} isBusy={isSaving} isDisabled={!isOnline} />
+      <InvalidFieldsSummary form={form} />
+      <Button
+        label={submitLabel}
+        onPress={submitForm}
+        isBusy={isSaving}
+        isDisabled={!isOnline || pendingPhotoCount > 0}
+      />
     </>
   );
 
@@ -59,7 +67,12 @@ export function ListingEditor({
       {/* An edit made while the request is running would not be saved. */}
       <View className="gap-3.5" pointerEvents={isSaving ? 'none' : 'auto'}>
         {notice}
-        <PhotosField form={form} uploads={uploads} />
+        <PhotosField
+          form={form}
+          uploads={uploads}
+          pendingCount={pendingPhotoCount}
+          onPendingCountChange={setPendingPhotoCount}
+        />
         <DetailFields form={form} />
         <LocationField form={form} />
       </View>

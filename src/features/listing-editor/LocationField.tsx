@@ -3,11 +3,12 @@ import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { Card } from '@/components/Card';
 import { Field } from '@/components/Field';
-import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { getHomeLabelAt } from '@/features/location/homePoint';
 import { LocationPicker } from '@/features/location/LocationPicker';
+import { MapPreview } from '@/features/location/MapPreview';
 import { getPlaceName } from '@/features/location/placeNames';
 import { useNearestPlace } from '@/features/location/placeQueries';
 import { useAccount } from '@/features/session/useAccount';
@@ -33,14 +34,20 @@ export function LocationField({ form }: { form: ListingForm }): ReactElement {
 
   return (
     <Field label={t('location.label')} hint={t('location.privacy')}>
-      <ListGroup>
+      <Card>
+        <MapPreview
+          center={field.value}
+          variant="area"
+          className="mx-1.5 mt-1.5 h-32"
+          onPress={() => setIsPickerOpen(true)}
+        />
         <ListRow
           icon={MapPin}
           title={getHomeLabelAt(account, field.value) ?? placeLabel}
           value={t('location.change')}
           onPress={() => setIsPickerOpen(true)}
         />
-      </ListGroup>
+      </Card>
       {isPickerOpen && (
         <LocationPicker
           initialPin={field.value}

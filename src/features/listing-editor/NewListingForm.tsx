@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import { type ReactElement, useEffect, useState } from 'react';
@@ -9,6 +10,7 @@ import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/toastStore';
+import { isEditable } from '@/features/listings/owner-actions/nextStatuses';
 import { useRequestPushPermission } from '@/features/notifications/useRequestPushPermission';
 import type { Coordinates } from '@/services/coordinates';
 import { useServices } from '@/services/ServicesContext';
@@ -51,6 +53,12 @@ export function NewListingForm({ home, currency, onDiscard }: NewListingFormProp
 
   async function publishListing(body: NewListing): Promise<Listing> {
     const { listing, isNew } = await createListing(body);
+    if (!isNew && !isEditable(listing.status)) {
+      // The listing of an earlier attempt has been closed since, so the draft becomes a new one.
+      const clientId = randomUUID();
+      form.setValue('clientId', clientId);
+      return publishListing({ ...body, clientId });
+    }
     // An earlier attempt was stored although its response was lost; the form may have changed since.
     const savedListing = isNew ? listing : await updateListing(listing.id, body);
     deleteDraft();

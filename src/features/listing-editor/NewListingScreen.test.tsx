@@ -3,11 +3,13 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import type { NewListing } from '@/api/listings';
+import type { StoredPhoto } from '@/services/photoStore';
 import type { Services } from '@/services/services';
 import { apiMock } from '@/testing/apiMock';
 import { createDeferred } from '@/testing/createDeferred';
 import { createListingFormValues } from '@/testing/createListingFormValues';
 import { createPlace } from '@/testing/createPlace';
+import { pressButton } from '@/testing/forms';
 import { createMockServices } from '@/testing/mockServices';
 import { renderWithProviders } from '@/testing/renderWithProviders';
 
@@ -19,6 +21,7 @@ const CAIRO = { lat: 30.05, lng: 31.24 };
 const JOD = { code: 'JOD', name: 'Jordanian Dinar', nameAr: 'دينار أردني' };
 const EGP = { code: 'EGP', name: 'Egyptian Pound', nameAr: 'جنيه مصري' };
 const USD = { code: 'USD', name: 'US Dollar', nameAr: 'دولار أمريكي' };
+const LIBRARY_PHOTO = { uri: 'file:///IMG_1.HEIC', width: 4032, height: 3024 };
 const PENDING_PHOTO = { fileName: 'lens.jpg', url: null };
 const TWO_PHOTOS = ['a', 'b'].map((name) => ({ fileName: name, url: `/media/${name}.jpg` }));
 let services: Services;
@@ -40,10 +43,6 @@ async function openEditor(overrides: Partial<ListingFormValues> | null = {}): Pr
   await screen.findByRole('button', { name: /Change currency/ });
 }
 
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function publishListing(): Promise<void> {
   await pressButton('Publish');
   await waitFor(() => expect(router.replace).toHaveBeenCalledWith('/listings/listing-1'));
@@ -51,7 +50,7 @@ async function publishListing(): Promise<void> {
 
 async function moveListingToCairo(): Promise<void> {
   await pressButton(/Jabal Amman/);
-  fireEvent(screen.getByTestId('map'), 'pinChange', CAIRO);
+  fireEvent(screen.getByLabelText(/Drag the pin/), 'pinChange', CAIRO);
   await pressButton('Use this spot');
 }
 
@@ -62,8 +61,7 @@ function getPublishRequests(): NewListing[] {
 
 describe('publishing', () => {
   test('sends what the member entered, at their home', async () => {
-    const photo = { uri: 'file:///IMG_1.HEIC', width: 4032, height: 3024 };
-    jest.mocked(services.photoPicker.pickFromLibrary).mockResolvedValue([photo]);
+    jest.mocked(services.photoPicker.pickFromLibrary).mockResolvedValue([LIBRARY_PHOTO]);
     await openEditor(null);
 
     await pressButton('Add photos');
@@ -104,6 +102,14 @@ describe('publishing', () => {
     expect(getPublishRequests()).toEqual([]);
   });
 
+  test('names the missing choices beside the button', async () => {
+    await openEditor({ photos: [], condition: null });
+
+    await pressButton('Publish');
+
+    expect(await screen.findByText('Still needed: Photos · Condition')).toBeVisible();
+  });
+
   test('is blocked offline, and the draft is kept', async () => {
     await openEditor();
 
@@ -135,13 +141,28 @@ describe('publishing', () => {
   });
 
   test('applies the current values to a listing that an earlier attempt stored', async () => {
-    apiMock.onPost('/listings').reply(200, { id: 'listing-1' });
+    apiMock.onPost('/listings').reply(200, { id: 'listing-1', status: 'active' });
     apiMock.onPatch('/listings/listing-1').reply(200, { id: 'listing-1' });
     await openEditor({ title: 'Corrected title' });
 
     await publishListing();
 
     expect(JSON.parse(apiMock.history.patch[0]?.data).title).toBe('Corrected title');
+  });
+
+  test('creates a new listing when that of an earlier attempt has been completed', async () => {
+    apiMock
+      .onPost('/listings')
+      .reply(({ data }) =>
+        JSON.parse(data).clientId === 'draft-1'
+          ? [200, { id: 'listing-0', status: 'completed' }]
+          : [201, { id: 'listing-1' }],
+      );
+    await openEditor({ clientId: 'draft-1' });
+
+    await publishListing();
+
+    expect(getPublishRequests()).toHaveLength(2);
   });
 
   test("shows the server's field error beside its field", async () => {
@@ -166,6 +187,20 @@ describe('photos', () => {
     await act(async () => response.resolve([201, { url: '/media/slow.jpg' }]));
 
     await waitFor(() => expect(getPublishRequests()[0]?.photoUrls).toEqual(['/media/slow.jpg']));
+  });
+
+  test('publishing is disabled until a picked photo has been compressed', async () => {
+    const storedPhoto = createDeferred<StoredPhoto>();
+    jest.mocked(services.photoPicker.pickFromLibrary).mockResolvedValue([LIBRARY_PHOTO]);
+    jest.mocked(services.photoStore.savePhoto).mockReturnValue(storedPhoto.promise);
+    await openEditor();
+    await pressButton('Add photos');
+    await pressButton('Choose from gallery');
+    await screen.findByRole('button', { name: 'Publish', disabled: true });
+
+    await act(async () => storedPhoto.resolve({ fileName: 'lens.jpg', width: 1600, height: 1200 }));
+
+    expect(screen.getByRole('button', { name: 'Publish' })).toBeEnabled();
   });
 
   test('a failed upload blocks publishing', async () => {
@@ -212,6 +247,8 @@ describe('photos', () => {
   test('a failed upload can be removed', async () => {
     apiMock.onPost('/media').networkError();
     await openEditor({ photos: [...TWO_PHOTOS, PENDING_PHOTO] });
+
+    await screen.findByText('Retry');
 
     await pressButton('Remove photo 3');
     await publishListing();

@@ -60,9 +60,11 @@ export function PhotoTile({
           className="aspect-square rounded-control"
         >
           {isFailed && (
-            <View className="flex-1 items-center justify-center gap-0.5 bg-danger/90 pt-2">
-              <Icon icon={RotateCw} size={20} color="on-danger" />
-              <Text variant="caption" weight="bold" color="on-danger" numberOfLines={1}>
+            <View className="flex-1 items-center justify-center gap-0.5 rounded-control border-2 border-danger bg-scrim/60 pt-1">
+              <View className="rounded-full bg-danger p-1.5">
+                <Icon icon={RotateCw} size={15} color="on-danger" />
+              </View>
+              <Text variant="caption" weight="bold" color="on-scrim" numberOfLines={1}>
                 {t('photos.retry')}
               </Text>
             </View>

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
 import { Field } from '@/components/Field';
+import { Spinner } from '@/components/Spinner';
 import { PhotoSourceSheet } from '@/features/media/PhotoSourceSheet';
 import { joinDetails } from '@/lib/format';
 
@@ -19,9 +20,17 @@ import type { PhotoUploads } from './usePhotoUploads';
 interface PhotosFieldProps {
   form: ListingForm;
   uploads: PhotoUploads;
+  /** The number of picked photos that are still being compressed. */
+  pendingCount: number;
+  onPendingCountChange: (pendingCount: number) => void;
 }
 
-export function PhotosField({ form, uploads }: PhotosFieldProps): ReactElement {
+export function PhotosField({
+  form,
+  uploads,
+  pendingCount,
+  onPendingCountChange,
+}: PhotosFieldProps): ReactElement {
   const { t } = useTranslation('editor');
   const { field, fieldState } = useController({ control: form.control, name: 'photos' });
   const [openSheet, setOpenSheet] = useState<'source' | 'actions' | null>(null);
@@ -33,6 +42,7 @@ export function PhotosField({ form, uploads }: PhotosFieldProps): ReactElement {
   const uploadError = photos
     .map((photo) => uploads.states[getPhotoKey(photo)]?.error)
     .find(Boolean);
+  const validationMessage = pendingCount === 0 ? fieldState.error?.message : undefined;
 
   function openActions(index: number): void {
     setSelectedIndex(index);
@@ -45,7 +55,7 @@ export function PhotosField({ form, uploads }: PhotosFieldProps): ReactElement {
         t('photos.label'),
         !isEmpty && t('photos.count', { used: photos.length, total: MAX_PHOTO_COUNT }),
       ])}
-      error={uploadError ? getErrorMessage(uploadError) : fieldState.error?.message}
+      error={uploadError ? getErrorMessage(uploadError) : validationMessage}
     >
       <View className="-m-1 flex-row flex-wrap">
         {photos.map((photo, index) => (
@@ -60,7 +70,14 @@ export function PhotosField({ form, uploads }: PhotosFieldProps): ReactElement {
             />
           </View>
         ))}
-        {photos.length < MAX_PHOTO_COUNT && (
+        {Array.from({ length: pendingCount }, (_, index) => (
+          <View key={index} className="w-1/4 p-1">
+            <View className="aspect-square items-center justify-center rounded-control bg-surface-muted">
+              <Spinner />
+            </View>
+          </View>
+        ))}
+        {pendingCount === 0 && photos.length < MAX_PHOTO_COUNT && (
           <View className={isEmpty ? 'w-full p-1' : 'w-1/4 p-1'}>
             <AddPhotoTile
               isFirst={isEmpty}
@@ -75,6 +92,7 @@ export function PhotosField({ form, uploads }: PhotosFieldProps): ReactElement {
         onClose={() => setOpenSheet(null)}
         maxCount={MAX_PHOTO_COUNT - photos.length}
         onPick={({ fileName }) => uploads.addPhoto(fileName)}
+        onPendingCountChange={onPendingCountChange}
       />
       <PhotoActionSheet
         isOpen={openSheet === 'actions'}

@@ -48,6 +48,7 @@ export function PriceField({ form, className }: PriceFieldProps): ReactElement {
         control={control}
         name="price"
         label={t('price')}
+        placeholder={t('pricePlaceholder')}
         currency={currency}
         onCurrencyPress={currencies && (() => setIsSheetOpen(true))}
         className={className}

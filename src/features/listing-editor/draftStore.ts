@@ -1,8 +1,4 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
-
-import { getMemberStorageKey, onMemberDataReset } from '@/features/session/memberData';
+import { createMemberStore } from '@/features/session/createMemberStore';
 
 import { hasContent, type ListingFormValues } from './formValues';
 
@@ -12,13 +8,14 @@ interface DraftState {
   isLoaded: boolean;
 }
 
-export const useDraftStore = create<DraftState>()(
-  persist((): DraftState => ({ draft: null, isLoaded: false }), {
-    name: getMemberStorageKey('draft'),
-    storage: createJSONStorage(() => AsyncStorage),
+export const useDraftStore = createMemberStore<DraftState>(
+  { draft: null, isLoaded: false },
+  {
+    name: 'draft',
+    version: 1,
     partialize: ({ draft }) => ({ draft }),
     onRehydrateStorage: () => markLoaded,
-  }),
+  },
 );
 
 /** Stores a copy of `values`, or no draft if they have no content. */
@@ -33,5 +30,3 @@ export function clearDraft(): void {
 function markLoaded(): void {
   useDraftStore.setState({ isLoaded: true });
 }
-
-onMemberDataReset(clearDraft);

@@ -59,8 +59,9 @@ export function createListingSchema(t: Translate): z.ZodType<ListingFields, List
     }
 
     if (values.photos.length === 0) reportError('photos', t('validation.photos'));
-    if (values.photos.length > MAX_PHOTO_COUNT)
+    if (values.photos.length > MAX_PHOTO_COUNT) {
       reportError('photos', t('validation.tooManyPhotos'));
+    }
     return {
       clientId: values.clientId,
       title: parseTitle(),

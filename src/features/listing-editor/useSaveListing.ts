@@ -1,5 +1,4 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -9,7 +8,6 @@ import { showToast } from '@/components/toastStore';
 import { applySavedListing } from '@/features/listings/cacheUpdates';
 import { playHaptic } from '@/lib/haptics';
 
-import type { ListingFormValues } from './formValues';
 import type { ListingFields } from './listingSchema';
 import type { ListingForm } from './useListingForm';
 import { PhotoUploadError, type PhotoUploads } from './usePhotoUploads';
@@ -75,15 +73,8 @@ export function useSaveListing({ form, uploads, sendListing, onSaved }: SaveOpti
     mutation.mutate(fields, { onSuccess: handleSuccess, onError: handleError });
   }
 
-  function handleInvalidForm(errors: FieldErrors<ListingFormValues>): void {
-    playHaptic('error');
-    // An invalid text field takes the focus. These fields cannot, and may be off screen.
-    const message = (errors.photos ?? errors.category ?? errors.condition)?.message;
-    if (message) showToast(message, 'error');
-  }
-
   return {
-    submitForm: () => void form.handleSubmit(handleValidForm, handleInvalidForm)(),
+    submitForm: () => void form.handleSubmit(handleValidForm, () => playHaptic('error'))(),
     isSaving: mutation.isPending || mutation.isSuccess,
     error: mutation.error,
   };

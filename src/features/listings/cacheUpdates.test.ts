@@ -1,9 +1,10 @@
 import { QueryClient } from '@tanstack/react-query';
 
 import type { Listing } from '@/api/listings';
+import { savedKeys } from '@/features/saved/queryKeys';
 import { createListing } from '@/testing/createListing';
 
-import { applyListingUpdate } from './cacheUpdates';
+import { applyListingUpdate, removeUnavailableListing } from './cacheUpdates';
 import { listingKeys } from './queryKeys';
 
 const chair = createListing();
@@ -34,6 +35,15 @@ test('a listing that becomes active again makes Browse stale', () => {
   applyListingUpdate(queryClient, { id: chair.id, status: 'active' });
 
   expect(queryClient.getQueryState(browseKey)?.isInvalidated).toBe(true);
+});
+
+test('an unavailable listing leaves the favorites', () => {
+  const queryClient = createQueryClient([]);
+  queryClient.setQueryData(savedKeys.favoriteList, createPages([chair, bike]));
+
+  removeUnavailableListing(queryClient, chair.id);
+
+  expect(queryClient.getQueryData(savedKeys.favoriteList)).toEqual(createPages([bike]));
 });
 
 test('a stale list that lacks the reserved listing stays stale', async () => {

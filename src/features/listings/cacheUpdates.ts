@@ -2,6 +2,8 @@ import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query'
 
 import type { Listing, ListingStatus, ListingSummary } from '@/api/listings';
 import { matchKeys } from '@/features/matches/queryKeys';
+import { memberKeys } from '@/features/members/queryKeys';
+import { savedKeys } from '@/features/saved/queryKeys';
 
 import { flattenPages } from './queries';
 import { listingKeys } from './queryKeys';
@@ -24,6 +26,13 @@ function removeFromLists(queryClient: QueryClient, queryKey: QueryKey, listingId
 export function removeListedListing(queryClient: QueryClient, listingId: string): void {
   removeFromLists(queryClient, listingKeys.nearbyLists, listingId);
   removeFromLists(queryClient, listingKeys.ownLists, listingId);
+}
+
+/** Removes a listing that was deleted or hidden from every list that can lead to its screen. */
+export function removeUnavailableListing(queryClient: QueryClient, listingId: string): void {
+  removeListedListing(queryClient, listingId);
+  removeFromLists(queryClient, savedKeys.favoriteList, listingId);
+  void queryClient.invalidateQueries({ queryKey: memberKeys.all });
 }
 
 /** Refetches Mine, and the swap matches that are derived from it. */
@@ -53,13 +62,15 @@ export function applyListingUpdate(
   applyListingStatus(queryClient, id, status);
   void queryClient.invalidateQueries({ queryKey: listingKeys.detail(id) });
   invalidateOwnListings(queryClient);
-  if (status === 'active')
+  if (status === 'active') {
     void queryClient.invalidateQueries({ queryKey: listingKeys.nearbyLists });
+  }
 }
 
 /** Stores a listing that its owner has published or edited, and refreshes the lists. */
 export function applySavedListing(queryClient: QueryClient, listing: Listing): void {
   queryClient.setQueryData(listingKeys.detail(listing.id), listing);
   void queryClient.invalidateQueries({ queryKey: listingKeys.nearbyLists });
+  void queryClient.invalidateQueries({ queryKey: memberKeys.listings(listing.ownerId) });
   invalidateOwnListings(queryClient);
 }

@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import type { Category } from '@/api/listings';
 import type { Option } from '@/components/option';
 
-const categoryIcons: Record<Category, LucideIcon> = {
+export const categoryIcons: Record<Category, LucideIcon> = {
   electronics: Smartphone,
   home: Armchair,
   clothing: Shirt,

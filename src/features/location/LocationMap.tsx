@@ -101,13 +101,16 @@ export function LocationMap({
             </View>
           </View>
           {isSearching ? (
-            <View className="shrink overflow-hidden rounded-card border border-border bg-surface">
+            <View className="shrink rounded-control border border-border bg-surface shadow-lg">
               <PlaceResults text={searchText.trim()} origin={pin} onSelect={selectPoint} />
             </View>
           ) : (
             <>
               {devicePosition.error && (
-                <View onLayout={(event) => setBannerHeight(event.nativeEvent.layout.height)}>
+                <View
+                  className="rounded-control bg-surface shadow-lg"
+                  onLayout={(event) => setBannerHeight(event.nativeEvent.layout.height)}
+                >
                   <PositionBanner error={devicePosition.error} />
                 </View>
               )}
@@ -130,7 +133,7 @@ export function LocationMap({
             <ScrollView
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"
-              contentContainerClassName="gap-3 px-4 pt-4"
+              contentContainerClassName="gap-2.5 px-4 pt-4"
               contentContainerStyle={{ paddingBottom: Math.max(insets.bottom, EDGE_MARGIN) }}
             >
               {children}

@@ -45,7 +45,7 @@ export function PlaceResults({ text, origin, onSelect }: PlaceResultsProps): Rea
     );
   }
   return (
-    <ScrollView keyboardShouldPersistTaps="handled">
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="pt-1.5">
       {query.data.map((place) => (
         <ListRow
           key={`${place.name},${place.lat},${place.lng}`}

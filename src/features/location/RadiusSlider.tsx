@@ -28,22 +28,27 @@ export function RadiusSlider({ radiusKm, onChange, onChangeEnd }: RadiusSliderPr
         </Text>
         <Badge label={formatDistance(radiusKm)} tone="primary" />
       </View>
-      <Slider
-        label={t('radius')}
-        min={MIN_RADIUS_KM}
-        max={MAX_RADIUS_KM}
-        value={radiusKm}
-        valueText={formatDistance(radiusKm)}
-        onChange={onChange}
-        onChangeEnd={onChangeEnd}
-      />
-      <View className="flex-row justify-between" aria-hidden>
-        {[MIN_RADIUS_KM, MAX_RADIUS_KM].map((limitKm) => (
-          <Text key={limitKm} variant="caption" color="foreground-muted">
-            {formatDistance(limitKm)}
-          </Text>
-        ))}
+      <View className="flex-row items-center gap-2.5">
+        <LimitLabel radiusKm={MIN_RADIUS_KM} />
+        <Slider
+          label={t('radius')}
+          min={MIN_RADIUS_KM}
+          max={MAX_RADIUS_KM}
+          value={radiusKm}
+          valueText={formatDistance(radiusKm)}
+          onChange={onChange}
+          onChangeEnd={onChangeEnd}
+        />
+        <LimitLabel radiusKm={MAX_RADIUS_KM} />
       </View>
     </View>
+  );
+}
+
+function LimitLabel({ radiusKm }: Pick<RadiusSliderProps, 'radiusKm'>): ReactElement {
+  return (
+    <Text aria-hidden variant="caption" color="foreground-muted">
+      {formatDistance(radiusKm)}
+    </Text>
   );
 }

@@ -10,6 +10,7 @@ import { apiMock } from '@/testing/apiMock';
 import { createAccount } from '@/testing/createAccount';
 import { createDeferred } from '@/testing/createDeferred';
 import { createPlace } from '@/testing/createPlace';
+import { pressButton } from '@/testing/forms';
 import { createMockServices } from '@/testing/mockServices';
 import { renderWithProviders } from '@/testing/renderWithProviders';
 
@@ -48,12 +49,8 @@ function searchFor(text: string): void {
   fireEvent.changeText(screen.getByLabelText('Find a town or district'), text);
 }
 
-function pressButton(name: string | RegExp): void {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 async function saveLocation(): Promise<void> {
-  pressButton('Save location');
+  await pressButton('Save location');
   await waitFor(() => expect(router.back).toHaveBeenCalled());
 }
 
@@ -190,7 +187,7 @@ describe('saving', () => {
     renderScreen();
 
     movePin(IRBID_POINT);
-    pressButton('Save location');
+    await pressButton('Save location');
 
     expect(await screen.findByText(/Can't connect/)).toBeVisible();
     expect(getMapProps().pin).toEqual(IRBID_POINT);
@@ -201,7 +198,7 @@ describe('saving', () => {
     apiMock.onPatch('/account').reply(422, { code: 'validation_failed', message: '', fieldErrors });
     renderScreen();
 
-    pressButton('Save location');
+    await pressButton('Save location');
 
     expect(await screen.findByText('This is too long.')).toBeVisible();
   });

@@ -5,11 +5,11 @@ import { View } from 'react-native';
 import { ApiError, getFieldErrorMessage } from '@/api/errors';
 import { Button } from '@/components/Button';
 import { ErrorBanner } from '@/components/ErrorBanner';
-import { TextField } from '@/components/TextField';
 import { useAccount } from '@/features/session/useAccount';
 import { playHaptic } from '@/lib/haptics';
 import { goBack } from '@/lib/navigation';
 
+import { AreaNameField } from './AreaNameField';
 import { getHomeLabelAt, getHomePoint } from './homePoint';
 import { LocationMap } from './LocationMap';
 import { getPlaceName } from './placeNames';
@@ -57,13 +57,11 @@ export function SetLocationScreen(): ReactElement {
       devicePosition={selection.devicePosition}
       onBack={home ? goBack : undefined}
     >
-      <View className="gap-2">
-        <TextField
-          label={t('areaName')}
+      <View className="gap-1">
+        <AreaNameField
           value={label}
           onChangeText={setTypedLabel}
           placeholder={pin ? placeName : t('dropPin')}
-          returnKeyType="done"
           error={labelErrorCode ? getFieldErrorMessage(labelErrorCode) : undefined}
         />
         <PrivacyNote message={t('homePrivacy')} />

@@ -78,7 +78,7 @@ export function Slider({
       onResponderMove={(event) => onChange(getTouchedValue(event))}
       onResponderRelease={(event) => onChangeEnd(getTouchedValue(event))}
       pointerEvents="box-only"
-      className="h-11 flex-row items-center"
+      className="h-11 flex-1 flex-row items-center"
     >
       <View className="h-1.5 rounded-s-full bg-primary-text" style={{ flexGrow: fraction }} />
       <View

@@ -1,5 +1,7 @@
 import { useRouter } from 'expo-router';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -9,10 +11,11 @@ import type { SwapMatch } from '@/api/matches';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
 import { SwapPair, type SwapSide } from '@/components/SwapPair';
 import { Text } from '@/components/Text';
 import { useOpenListing } from '@/features/listings/useOpenListing';
-import { formatDistance, joinDetails } from '@/lib/format';
+import { formatDistance, formatRating, joinDetails } from '@/lib/format';
 
 interface MatchCardProps {
   match: SwapMatch;
@@ -24,6 +27,7 @@ export function MatchCard({ match, onOffer }: MatchCardProps): ReactElement {
   const router = useRouter();
   const openListing = useOpenListing();
   const { ownListing, otherListing, otherMember } = match;
+  const { ratingAverage, ratingCount } = otherMember;
 
   const buildSide = (listing: ListingSummary): SwapSide => ({
     photos: [listing.photo],
@@ -33,28 +37,27 @@ export function MatchCard({ match, onOffer }: MatchCardProps): ReactElement {
 
   return (
     <Card className="gap-2.5 p-3">
-      <SwapPair give={buildSide(ownListing)} get={buildSide(otherListing)} />
       <Pressable
         role="button"
         onPress={() => router.push(`/members/${otherMember.id}`)}
-        className="min-h-11 flex-row items-center gap-2.5 active:opacity-70"
+        className="-my-1 min-h-11 flex-row items-center gap-2.5 active:opacity-70"
       >
-        <Avatar name={otherMember.displayName} url={otherMember.avatarUrl} size={36} />
-        <View className="flex-1">
-          <Text variant="secondary" weight="bold">
-            {joinDetails([
-              otherMember.displayName,
-              otherListing.distanceKm !== null && formatDistance(otherListing.distanceKm),
-            ])}
-          </Text>
-          <Text variant="caption" color="foreground-muted" numberOfLines={3}>
-            {t('theirWants', { wants: match.otherWants })}
-          </Text>
-          <Text variant="caption" color="foreground-muted" numberOfLines={2}>
-            {t('yourWants', { wants: match.matchedWants })}
-          </Text>
-        </View>
+        <Avatar name={otherMember.displayName} url={otherMember.avatarUrl} size={32} />
+        <Text weight="bold" numberOfLines={1} className="flex-1">
+          {otherMember.displayName}
+        </Text>
+        <Text variant="secondary" color="foreground-muted">
+          {joinDetails([
+            ratingAverage !== null && formatRating(ratingAverage, ratingCount),
+            otherListing.distanceKm !== null && formatDistance(otherListing.distanceKm),
+          ])}
+        </Text>
       </Pressable>
+      <SwapPair give={buildSide(ownListing)} get={buildSide(otherListing)} />
+      <View className="gap-1 border-t border-border pt-2.5">
+        <WantsLine text={t('yourWants', { wants: match.matchedWants })} isMatched />
+        <WantsLine text={t('theirWants', { wants: match.otherWants })} isMatched={match.isMutual} />
+      </View>
       <Button
         variant={match.isMutual ? 'swap' : 'secondary'}
         size="small"
@@ -63,5 +66,20 @@ export function MatchCard({ match, onOffer }: MatchCardProps): ReactElement {
         onPress={() => onOffer(match)}
       />
     </Card>
+  );
+}
+
+function WantsLine({ text, isMatched }: { text: string; isMatched: boolean }): ReactElement {
+  return (
+    <View className="flex-row items-center gap-2">
+      <Icon
+        icon={isMatched ? CircleCheck : CircleDashed}
+        size={16}
+        color={isMatched ? 'primary-text' : 'foreground-muted'}
+      />
+      <Text variant="secondary" color="foreground-muted" numberOfLines={3} className="flex-1">
+        {text}
+      </Text>
+    </View>
   );
 }

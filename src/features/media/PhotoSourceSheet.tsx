@@ -17,6 +17,8 @@ interface PhotoSourceSheetProps {
   maxCount?: number;
   /** Called once per photo, in the order picked. The caller deletes the stored file. */
   onPick: (photo: StoredPhoto) => void;
+  /** Receives the number of picked photos that are still being compressed, ending with 0. */
+  onPendingCountChange?: (pendingCount: number) => void;
   extraActions?: SheetAction[];
 }
 
@@ -26,6 +28,7 @@ export function PhotoSourceSheet({
   onClose,
   maxCount = 1,
   onPick,
+  onPendingCountChange,
   extraActions = [],
 }: PhotoSourceSheetProps): ReactElement {
   const { t } = useTranslation('media');
@@ -52,9 +55,12 @@ export function PhotoSourceSheet({
     if (photos.length > maxCount) showToast(t('tooMany', { maxCount }), 'error');
 
     // One at a time: a decoded camera photo takes about 50 MB of memory.
-    for (const photo of photos.slice(0, maxCount)) {
+    const acceptedPhotos = photos.slice(0, maxCount);
+    for (const [index, photo] of acceptedPhotos.entries()) {
+      onPendingCountChange?.(acceptedPhotos.length - index);
       await photoStore.savePhoto(photo).then(onPick, () => showToast(t('unreadable'), 'error'));
     }
+    onPendingCountChange?.(0);
   }
 
   function openSettings(): void {

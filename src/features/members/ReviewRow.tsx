@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { Review } from '@/api/members';
 import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
+import { Paragraphs } from '@/components/Paragraphs';
 import { Text } from '@/components/Text';
 import { RatingStars } from '@/features/reviews/RatingStars';
 import { formatRelativeTime } from '@/lib/dates';
@@ -32,7 +33,7 @@ export function ReviewRow({ review }: ReviewRowProps): ReactElement {
             {formatRelativeTime(review.createdAt)}
           </Text>
         </View>
-        {text ? <Text>{text}</Text> : null}
+        {text ? <Paragraphs text={text} /> : null}
       </Card>
     </View>
   );

@@ -10,8 +10,8 @@ import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { showSearch } from '@/features/browse/browseStore';
+import { describeFilters } from '@/features/browse/describeFilters';
 import { joinDetails } from '@/lib/format';
-import { formatPrice } from '@/lib/money';
 
 import { useDeleteSavedSearch } from './searchQueries';
 
@@ -20,19 +20,12 @@ interface SavedSearchRowProps {
 }
 
 export function SavedSearchRow({ search }: SavedSearchRowProps): ReactElement {
-  const { t } = useTranslation(['saved', 'listings', 'common']);
+  const { t } = useTranslation(['saved', 'common']);
   const router = useRouter();
   const deletion = useDeleteSavedSearch();
   const [isConfirming, setIsConfirming] = useState(false);
   const { id, q, category, type, maxPrice, currency } = search;
-
-  const price = maxPrice !== null && currency !== null && formatPrice(maxPrice, currency);
-  const [title = '', ...details] = [
-    q,
-    category && t(`listings:categories.${category}`),
-    type && t(`listings:types.${type}`),
-    price && maxPrice !== 0 ? t('searches.maxPrice', { price }) : price,
-  ].flatMap((label) => (label ? [label] : []));
+  const [title = '', ...details] = [q, ...describeFilters(search)].filter(Boolean);
 
   const openSearch = (): void => {
     showSearch({ q, category, type, maxPrice, currency });

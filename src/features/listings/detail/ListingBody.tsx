@@ -5,11 +5,14 @@ import { View } from 'react-native';
 
 import type { Listing } from '@/api/listings';
 import { Banner } from '@/components/Banner';
+import { Paragraphs } from '@/components/Paragraphs';
 import { Text } from '@/components/Text';
 import { MapPreview } from '@/features/location/MapPreview';
 import { SwapMatchesBanner } from '@/features/matches/SwapMatchesBanner';
 import { getLanguage } from '@/lib/i18n';
 
+import { ListingChats } from './ListingChats';
+import { ListingFacts } from './ListingFacts';
 import { SellerCard } from './SellerCard';
 import { StatusBanner } from './StatusBanner';
 
@@ -25,7 +28,7 @@ export function ListingBody({ listing, isOwner }: ListingBodyProps): ReactElemen
   const canHaveMatches = isOwner && listing.status === 'active' && listing.type !== 'sale';
 
   return (
-    <View className="gap-3.5">
+    <View className="gap-3">
       <StatusBanner listing={listing} />
       {listing.wants ? (
         <Banner
@@ -35,8 +38,10 @@ export function ListingBody({ listing, isOwner }: ListingBodyProps): ReactElemen
           message={listing.wants}
         />
       ) : null}
-      {listing.description ? <Text selectable>{listing.description}</Text> : null}
+      {listing.description ? <Paragraphs text={listing.description} isSelectable /> : null}
+      <ListingFacts listing={listing} />
       {canHaveMatches && <SwapMatchesBanner listingId={listing.id} />}
+      {isOwner && <ListingChats listingId={listing.id} />}
       <SellerCard seller={listing.owner} />
       <View className="gap-1.5">
         <MapPreview

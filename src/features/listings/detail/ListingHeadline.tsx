@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Condition, ListingSummary } from '@/api/listings';
+import type { ListingSummary } from '@/api/listings';
 import { Text } from '@/components/Text';
 import { formatRelativeTime } from '@/lib/dates';
 import { formatDistance, joinDetails } from '@/lib/format';
@@ -11,16 +11,16 @@ import { formatListingPrice } from '../formatListingPrice';
 import { ListingBadge } from '../ListingBadge';
 
 interface ListingHeadlineProps {
-  listing: ListingSummary & { condition?: Condition };
+  listing: ListingSummary;
   isOwner: boolean;
 }
 
 export function ListingHeadline({ listing, isOwner }: ListingHeadlineProps): ReactElement {
   const { t } = useTranslation('listings');
-  const { condition, distanceKm } = listing;
+  const { distanceKm } = listing;
   return (
     <View className="gap-0.5">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 pb-0.5">
         <Text variant="title">{formatListingPrice(listing)}</Text>
         <ListingBadge listing={listing} plainTone="primary" />
       </View>
@@ -29,9 +29,9 @@ export function ListingHeadline({ listing, isOwner }: ListingHeadlineProps): Rea
       </Text>
       <Text variant="secondary" color="foreground-muted">
         {joinDetails([
-          t(`categories.${listing.category}`),
-          condition && t(`conditions.${condition}`),
-          !isOwner && distanceKm !== null && formatDistance(distanceKm),
+          !isOwner &&
+            distanceKm !== null &&
+            t('detail.distance', { distance: formatDistance(distanceKm) }),
           formatRelativeTime(listing.createdAt),
         ])}
       </Text>

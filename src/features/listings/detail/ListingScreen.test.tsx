@@ -5,6 +5,7 @@ import type { Listing } from '@/api/listings';
 import { queryClient } from '@/api/queryClient';
 import { apiMock } from '@/testing/apiMock';
 import { createListing } from '@/testing/createListing';
+import { pressButton } from '@/testing/forms';
 import { renderWithProviders } from '@/testing/renderWithProviders';
 
 import { listingKeys } from '../queryKeys';
@@ -18,16 +19,14 @@ async function renderListing(overrides: Partial<Listing> = {}): Promise<void> {
   await screen.findByText('Solid oak legs, no stains.');
 }
 
-function pressButton(name: string | RegExp): void {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 beforeEach(() => jest.mocked(useLocalSearchParams).mockReturnValue({ id: 'listing-1' }));
 
 describe('for a buyer', () => {
   test.each([
     ['price', 'JOD 45'],
-    ['category, condition and distance', /^Home · Like new · 1\.5 km/],
+    ['category', 'Home'],
+    ['condition', 'Like new'],
+    ['distance', /^1\.5 km away/],
     ['wants', 'A film camera'],
     ['seller', 'Omar'],
     ['rating and member-since date', '★ 4.9 (12) · Member since March 2026'],
@@ -50,7 +49,7 @@ describe('for a buyer', () => {
     await renderListing();
     apiMock.onPost('/conversations', { listingId: 'listing-1' }).reply(200, { id: 'chat-1' });
 
-    pressButton('Chat with seller');
+    await pressButton('Chat with seller');
 
     await waitFor(() => expect(router.push).toHaveBeenCalledWith('/conversations/chat-1'));
   });
@@ -86,7 +85,10 @@ describe('for a buyer', () => {
 });
 
 describe('for the owner', () => {
-  const contact = { member: { ...createListing().owner, id: 'member-3', displayName: 'Nour' } };
+  const contact = {
+    member: { ...createListing().owner, id: 'member-3', displayName: 'Nour' },
+    conversationId: 'chat-3',
+  };
 
   beforeEach(() => apiMock.onGet(`${LISTING_URL}/contacts`).reply(200, { items: [contact] }));
 
@@ -95,10 +97,10 @@ describe('for the owner', () => {
     apiMock
       .onPatch(LISTING_URL, { status: 'reserved', counterpartyId: 'member-3' })
       .reply(200, createListing({ ownerId: 'member-1', status: 'reserved' }));
-    pressButton('Mark reserved');
+    await pressButton('Mark reserved');
     fireEvent.press(await screen.findByRole('radio', { name: 'Nour' }));
 
-    pressButton('Reserve');
+    await pressButton('Reserve');
 
     expect(await screen.findByText('Marked as reserved')).toBeVisible();
   });
@@ -106,17 +108,31 @@ describe('for the owner', () => {
   test('proposes to complete with the member whom the item is reserved for', async () => {
     await renderListing({ ownerId: 'member-1', status: 'reserved', counterpartyId: 'member-3' });
 
-    pressButton('Mark completed');
+    await pressButton('Mark completed');
 
     expect(await screen.findByRole('radio', { name: 'Nour' })).toBeChecked();
+  });
+
+  test('opens the conversation of a member who asked about the item', async () => {
+    await renderListing({ ownerId: 'member-1' });
+
+    fireEvent.press(await screen.findByRole('button', { name: /Nour/ }));
+
+    expect(router.push).toHaveBeenCalledWith('/conversations/chat-3');
+  });
+
+  test('can only delete a completed listing', async () => {
+    await renderListing({ ownerId: 'member-1', status: 'completed' });
+
+    expect(screen.getByRole('button', { name: /Edit|Mark|Delete/ })).toHaveAccessibleName('Delete');
   });
 
   test('leaves the screen after a confirmed deletion', async () => {
     await renderListing({ ownerId: 'member-1' });
     apiMock.onDelete(LISTING_URL).reply(204);
-    pressButton('Delete');
+    await pressButton('Delete');
 
-    pressButton('Delete listing');
+    await pressButton('Delete listing');
 
     await waitFor(() => expect(router.back).toHaveBeenCalled());
   });
@@ -124,9 +140,9 @@ describe('for the owner', () => {
   test('shows why a deletion failed', async () => {
     await renderListing({ ownerId: 'member-1' });
     apiMock.onDelete(LISTING_URL).networkError();
-    pressButton('Delete');
+    await pressButton('Delete');
 
-    pressButton('Delete listing');
+    await pressButton('Delete listing');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/connect/);
   });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, useWindowDimensions } from 'react-native';
 
 import type { Listing } from '@/api/listings';
+import { resolveMediaUrl } from '@/api/mediaUrl';
 import { Badge } from '@/components/Badge';
 import { Photo } from '@/components/Photo';
 import { PhotoViewer } from '@/components/PhotoViewer';
@@ -34,7 +35,12 @@ export function PhotoCarousel({ photos, height }: PhotoCarouselProps): ReactElem
             aria-label={t('photo.label', { position: index + 1, total })}
             onPress={() => setViewerIndex(index)}
           >
-            <Photo url={photo.url} placeholder={photo.placeholder} style={{ width, height }} />
+            <Photo
+              url={photo.url}
+              // A card has already cached the cover's thumbnail, so it shows at once, also offline.
+              placeholder={index === 0 ? resolveMediaUrl(photo.thumbnailUrl) : photo.placeholder}
+              style={{ width, height }}
+            />
             {total > 1 && (
               <Badge
                 label={t('photo.counter', { position: index + 1, total })}

@@ -1,36 +1,41 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  waitFor,
+  waitForElementToBeRemoved,
+} from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import type { OwnListing } from '@/api/listings';
 import { apiMock } from '@/testing/apiMock';
 import { createListing } from '@/testing/createListing';
+import { pressButton } from '@/testing/forms';
 import { renderWithProviders } from '@/testing/renderWithProviders';
 
 import { MyListingsScreen } from './MyListingsScreen';
 
 const chair: OwnListing = { ...createListing({ ownerId: 'member-1' }), conversationCount: 0 };
 
-function renderListings(listings: OwnListing[]): void {
+async function renderListings(listings: OwnListing[]): Promise<void> {
   apiMock.onGet('/listings/mine').reply(({ params }) => {
     const items = listings.filter((listing) => listing.status === params.status);
     return [200, { items, nextCursor: null }];
   });
   renderWithProviders(<MyListingsScreen />);
-}
-
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  await waitForElementToBeRemoved(() => screen.queryByRole('progressbar'));
 }
 
 test('a row shows its number of chats', async () => {
-  renderListings([{ ...chair, conversationCount: 3 }]);
+  await renderListings([{ ...chair, conversationCount: 3 }]);
 
   expect(await screen.findByText(/^3 chats/)).toBeVisible();
 });
 
 test('a segment shows the listings of its status', async () => {
-  renderListings([chair, { ...chair, id: 'listing-2', title: 'City bike', status: 'reserved' }]);
-  await screen.findByText('Reading chair');
+  await renderListings([
+    chair,
+    { ...chair, id: 'listing-2', title: 'City bike', status: 'reserved' },
+  ]);
 
   fireEvent.press(screen.getByRole('radio', { name: 'Reserved' }));
 
@@ -39,7 +44,7 @@ test('a segment shows the listings of its status', async () => {
 });
 
 test('the empty state leads to the editor', async () => {
-  renderListings([]);
+  await renderListings([]);
 
   await pressButton('Post an item');
 
@@ -47,7 +52,7 @@ test('the empty state leads to the editor', async () => {
 });
 
 test('a reserved row leaves Active before the server answers', async () => {
-  renderListings([chair]);
+  await renderListings([chair]);
   apiMock.onPatch('/listings/listing-1').reply(() => new Promise(() => undefined));
 
   await pressButton('Mark reserved');
@@ -56,8 +61,7 @@ test('a reserved row leaves Active before the server answers', async () => {
 });
 
 test('a failed status change restores the row and says why', async () => {
-  renderListings([chair]);
-  await screen.findByText('Reading chair');
+  await renderListings([chair]);
   apiMock.reset();
   apiMock.onAny().networkError();
 
@@ -68,7 +72,7 @@ test('a failed status change restores the row and says why', async () => {
 });
 
 test('completing asks for confirmation first', async () => {
-  renderListings([chair]);
+  await renderListings([chair]);
 
   await pressButton('Mark completed');
 
@@ -77,7 +81,7 @@ test('completing asks for confirmation first', async () => {
 });
 
 test("a row's menu opens the editor", async () => {
-  renderListings([chair]);
+  await renderListings([chair]);
   await pressButton('More options for Reading chair');
 
   await pressButton('Edit');
@@ -86,7 +90,7 @@ test("a row's menu opens the editor", async () => {
 });
 
 test('making a listing available warns about its accepted offer first', async () => {
-  renderListings([{ ...chair, status: 'reserved' }]);
+  await renderListings([{ ...chair, status: 'reserved' }]);
   apiMock.onPatch('/listings/listing-1').reply(200, chair);
   fireEvent.press(screen.getByRole('radio', { name: 'Reserved' }));
   await pressButton('Make available');

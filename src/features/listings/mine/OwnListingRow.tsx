@@ -67,7 +67,11 @@ export const OwnListingRow = memo(function OwnListingRow({
           </View>
         )}
       </View>
-      <StatusButtons status={status} onSelect={(nextStatus) => onAction(nextStatus, listing)} />
+      <StatusButtons
+        status={status}
+        size="small"
+        onSelect={(nextStatus) => onAction(nextStatus, listing)}
+      />
     </Card>
   );
 });

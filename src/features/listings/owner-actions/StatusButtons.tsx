@@ -10,10 +10,12 @@ import { NEXT_STATUSES } from './nextStatuses';
 
 interface StatusButtonsProps {
   status: ListingStatus;
+  /** `large` is for a screen's footer, where completing is the primary action. */
+  size: 'small' | 'large';
   onSelect: (status: OwnerStatus) => void;
 }
 
-export function StatusButtons({ status, onSelect }: StatusButtonsProps): ReactElement | null {
+export function StatusButtons({ status, size, onSelect }: StatusButtonsProps): ReactElement | null {
   const { t } = useTranslation('listings');
   if (NEXT_STATUSES[status].length === 0) return null;
   return (
@@ -22,8 +24,8 @@ export function StatusButtons({ status, onSelect }: StatusButtonsProps): ReactEl
         <Button
           key={nextStatus}
           label={t(`actions.${nextStatus}`)}
-          variant="secondary"
-          size="small"
+          variant={size === 'large' && nextStatus === 'completed' ? 'primary' : 'secondary'}
+          size={size}
           onPress={() => onSelect(nextStatus)}
           className="grow"
         />

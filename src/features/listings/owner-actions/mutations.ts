@@ -15,6 +15,7 @@ import {
   applySavedListing,
   invalidateOwnListings,
   removeListedListing,
+  removeUnavailableListing,
 } from '../cacheUpdates';
 import { listingKeys } from '../queryKeys';
 
@@ -69,7 +70,7 @@ export function useDeleteListing(): UseMutationResult<void, Error, string> {
     mutationFn: (listingId) => deleteListing(listingId),
     onSuccess: (_data, listingId) => {
       applyListingStatus(queryClient, listingId, 'archived');
-      removeListedListing(queryClient, listingId);
+      removeUnavailableListing(queryClient, listingId);
       invalidateOwnListings(queryClient);
       showToast(t('deleteSheet.done'));
     },

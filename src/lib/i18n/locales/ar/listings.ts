@@ -14,6 +14,10 @@ export const listings = {
   statuses: { active: 'معروض', reserved: 'محجوز', completed: 'مكتمل', archived: 'مؤرشف' },
   postItem: 'إضافة إعلان',
   detail: {
+    condition: 'الحالة',
+    category: 'الفئة',
+    chats: 'محادثات حول هذا الغرض',
+    distance: 'على بُعد {{distance}}',
     wants: 'المطلوب في المقابل',
     memberSince: 'في بسطة منذ {{date}}',
     near: 'قرب {{place}}',

@@ -1,4 +1,5 @@
 export const location = {
+  rename: 'تغيير الاسم',
   areaName: 'منطقتك',
   dropPin: 'اضغط على الخريطة لوضع الدبوس',
   homePrivacy: 'لا أحد يرى موقعك الدقيق.',

@@ -19,6 +19,10 @@ export const listings = {
   },
   postItem: 'Post an item',
   detail: {
+    condition: 'Condition',
+    category: 'Category',
+    chats: 'Chats about this item',
+    distance: '{{distance}} away',
     wants: 'Wants in exchange',
     memberSince: 'Member since {{date}}',
     near: 'Near {{place}}',

@@ -1,4 +1,5 @@
 export const location = {
+  rename: 'Rename',
   areaName: 'Your area',
   dropPin: 'Tap the map to drop a pin',
   homePrivacy: 'Nobody sees your exact spot.',
