@@ -91,7 +91,11 @@ export function LocationMap({
           style={{ paddingTop: insets.top + EDGE_MARGIN, flexShrink: isSearching ? 1 : 0 }}
         >
           <View pointerEvents="box-none" className="flex-row items-center gap-2.5">
-            {onBack && <BackButton onPress={onBack} />}
+            {onBack && (
+              <View className="rounded-full bg-surface shadow-lg">
+                <BackButton onPress={onBack} />
+              </View>
+            )}
             <View className="flex-1 rounded-control bg-surface shadow-lg">
               <SearchField
                 placeholder={t('search.placeholder')}

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -9,13 +10,14 @@ import { Pressable, View } from 'react-native';
 import type { ListingSummary } from '@/api/listings';
 import type { SwapMatch } from '@/api/matches';
 import { Avatar } from '@/components/Avatar';
+import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { SwapPair, type SwapSide } from '@/components/SwapPair';
 import { Text } from '@/components/Text';
 import { useOpenListing } from '@/features/listings/useOpenListing';
-import { formatDistance, formatRating, joinDetails } from '@/lib/format';
+import { formatDistance } from '@/lib/format';
 
 interface MatchCardProps {
   match: SwapMatch;
@@ -27,7 +29,6 @@ export function MatchCard({ match, onOffer }: MatchCardProps): ReactElement {
   const router = useRouter();
   const openListing = useOpenListing();
   const { ownListing, otherListing, otherMember } = match;
-  const { ratingAverage, ratingCount } = otherMember;
 
   const buildSide = (listing: ListingSummary): SwapSide => ({
     photos: [listing.photo],
@@ -46,12 +47,9 @@ export function MatchCard({ match, onOffer }: MatchCardProps): ReactElement {
         <Text weight="bold" numberOfLines={1} className="flex-1">
           {otherMember.displayName}
         </Text>
-        <Text variant="secondary" color="foreground-muted">
-          {joinDetails([
-            ratingAverage !== null && formatRating(ratingAverage, ratingCount),
-            otherListing.distanceKm !== null && formatDistance(otherListing.distanceKm),
-          ])}
-        </Text>
+        {otherListing.distanceKm !== null && (
+          <Badge label={formatDistance(otherListing.distanceKm)} icon={MapPin} />
+        )}
       </Pressable>
       <SwapPair give={buildSide(ownListing)} get={buildSide(otherListing)} />
       <View className="gap-1 border-t border-border pt-2.5">

@@ -1,12 +1,14 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Listing } from '@/api/listings';
 import { Banner } from '@/components/Banner';
+import { Card } from '@/components/Card';
+import { ListRow } from '@/components/ListRow';
 import { Paragraphs } from '@/components/Paragraphs';
-import { Text } from '@/components/Text';
 import { MapPreview } from '@/features/location/MapPreview';
 import { SwapMatchesBanner } from '@/features/matches/SwapMatchesBanner';
 import { getLanguage } from '@/lib/i18n';
@@ -41,18 +43,16 @@ export function ListingBody({ listing, isOwner }: ListingBodyProps): ReactElemen
       {listing.description ? <Paragraphs text={listing.description} isSelectable /> : null}
       <ListingFacts listing={listing} />
       {canHaveMatches && <SwapMatchesBanner listingId={listing.id} />}
-      {isOwner && <ListingChats listingId={listing.id} />}
       <SellerCard seller={listing.owner} />
-      <View className="gap-1.5">
+      {isOwner && <ListingChats listingId={listing.id} />}
+      <Card>
         <MapPreview
           center={{ lat: listing.publicLat, lng: listing.publicLng }}
           variant="area"
-          className="h-40"
+          className="mx-1.5 mt-1.5 h-40"
         />
-        <Text variant="secondary" color="foreground-muted" className="px-1">
-          {t('detail.near', { place })}
-        </Text>
-      </View>
+        <ListRow icon={MapPin} title={t('detail.near', { place })} />
+      </Card>
     </View>
   );
 }

@@ -93,6 +93,7 @@ test('making a listing available warns about its accepted offer first', async ()
   await renderListings([{ ...chair, status: 'reserved' }]);
   apiMock.onPatch('/listings/listing-1').reply(200, chair);
   fireEvent.press(screen.getByRole('radio', { name: 'Reserved' }));
+  await screen.findByText('Reading chair');
   await pressButton('Make available');
   expect(screen.getByText(/that deal is cancelled/)).toBeVisible();
   expect(apiMock.history.patch).toEqual([]);
