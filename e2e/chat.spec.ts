@@ -1,8 +1,17 @@
+import type { Locator, Page } from '@playwright/test';
+
 import { getBubble, getStoredMessages, sendMessages, sendText } from './support/chat';
 import { expect, test } from './support/chatTest';
 import { createImage, pickPhotos } from './support/images';
 
-test('check 5: a message appears within 2 seconds in an open conversation', async ({
+async function expectAfterScrollingUp(page: Page, bubble: Locator): Promise<void> {
+  await expect(async () => {
+    await page.mouse.wheel(0, -1500);
+    await expect(bubble).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [100], timeout: 30_000 });
+}
+
+test('acceptance check 5: a message appears within 2 seconds in an open conversation', async ({
   seller,
   buyer,
   listingId,
@@ -18,7 +27,7 @@ test('check 5: a message appears within 2 seconds in an open conversation', asyn
   await expect(getBubble(sellerPage, 'Is it available?')).toBeVisible({ timeout: 2_000 });
 });
 
-test('check 5: the Chats list and its tab show an unread badge of 1', async ({
+test('acceptance check 5: the Chats list and its tab show an unread badge of 1', async ({
   seller,
   buyer,
   openApp,
@@ -35,7 +44,7 @@ test('check 5: the Chats list and its tab show an unread badge of 1', async ({
   await expect(sellerPage.getByRole('tab', { name: 'Chats, 1' })).toBeVisible();
 });
 
-test('check 6: chatting about the same listing again opens the existing conversation', async ({
+test('acceptance check 6: chatting about the same listing again opens the existing conversation', async ({
   buyer,
   listingId,
   conversationId,
@@ -50,7 +59,7 @@ test('check 6: chatting about the same listing again opens the existing conversa
   expect((await buyer.api.get('/conversations')).data.items).toHaveLength(1);
 });
 
-test('check 7: the buyer sees a banner when the listing is reserved', async ({
+test('acceptance check 7: the buyer sees a banner when the listing is reserved', async ({
   seller,
   buyer,
   listingId,
@@ -65,7 +74,7 @@ test('check 7: the buyer sees a banner when the listing is reserved', async ({
   await expect(page.getByText('This item is reserved.')).toBeVisible();
 });
 
-test('check 8: a message written offline shows a clock, then is delivered exactly once', async ({
+test('acceptance check 8: a message written offline shows a clock, then is delivered exactly once', async ({
   seller,
   buyer,
   conversationId,
@@ -136,6 +145,59 @@ test("reading on one device clears the badge on the member's other device", asyn
   await expect(otherDevice.getByRole('tab', { name: 'Chats', exact: true })).toBeVisible();
 });
 
+test('a double tap on "Chat with seller" opens the conversation once', async ({
+  buyer,
+  listingId,
+  openApp,
+}) => {
+  const page = await openApp(`/listings/${listingId}`, { member: buyer });
+  await page.getByRole('button', { name: 'Chat with seller' }).dblclick();
+  await expect(page.getByRole('textbox', { name: 'Message' })).toBeVisible();
+
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(page.getByRole('button', { name: 'Chat with seller' })).toBeVisible();
+});
+
+test('a read mark leaves the device once the server has acknowledged it', async ({
+  seller,
+  buyer,
+  conversationId,
+  openConversation,
+}) => {
+  await sendMessages(buyer, conversationId, ['Hello']);
+
+  const page = await openConversation(seller);
+
+  const getStoredMarks = (): Promise<string[]> =>
+    page.evaluate(() =>
+      Object.entries(localStorage).flatMap(([key, value]) =>
+        key.endsWith('readMarks') ? value : [],
+      ),
+    );
+  await expect(getBubble(page, 'Hello')).toBeVisible();
+  await expect.poll(getStoredMarks).toEqual([expect.stringContaining('"pendingMarks":{}')]);
+});
+
+test("a deleted member's old pin leaves a device that was offline", async ({
+  seller,
+  buyer,
+  home,
+  conversationId,
+  openConversation,
+}) => {
+  const page = await openConversation(seller);
+  const texts = Array.from({ length: 55 }, (_, index) => `Message ${index + 1}.`);
+  await sendMessages(buyer, conversationId, [{ kind: 'location', ...home }, ...texts]);
+  await getBubble(page, 'Message 55.').hover();
+  await page.context().setOffline(true);
+  await buyer.api.delete('/account');
+
+  await page.context().setOffline(false);
+
+  await expectAfterScrollingUp(page, getBubble(page, 'This message was removed'));
+});
+
 test('a socket whose access token is refused connects after a refresh', async ({
   seller,
   buyer,
@@ -184,10 +246,7 @@ test('scrolling up loads the history back to the first message', async ({
   const page = await openConversation(seller);
   await getBubble(page, 'Message 70.').hover();
 
-  await expect(async () => {
-    await page.mouse.wheel(0, -1500);
-    await expect(getBubble(page, 'Message 1.')).toBeInViewport({ timeout: 200 });
-  }).toPass({ intervals: [100] });
+  await expectAfterScrollingUp(page, getBubble(page, 'Message 1.'));
 });
 
 test('a photo reaches the other member', async ({ seller, buyer, openConversation }) => {

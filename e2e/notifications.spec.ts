@@ -7,7 +7,7 @@ import {
   tapSystemNotification,
 } from './support/push';
 
-test('check 5: a message to an app in the background raises a system notification', async ({
+test('acceptance check 5: a message to an app in the background raises a system notification', async ({
   seller,
   buyer,
   conversationId,
@@ -55,7 +55,7 @@ test('a message on another screen shows a banner that opens the conversation', a
   await expect(page).toHaveURL(`/conversations/${conversationId}`);
 });
 
-test('check 7: reserving notifies the buyer, and the notification opens the chat', async ({
+test('acceptance check 7: reserving notifies the buyer, and the notification opens the chat', async ({
   seller,
   buyer,
   listingId,

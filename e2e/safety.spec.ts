@@ -11,7 +11,7 @@ async function blockFromMenu(page: Page, name: string): Promise<void> {
   await expect(page.getByText(`You blocked ${name}`)).toBeVisible();
 }
 
-test('check 11: a blocked member cannot send a message', async ({
+test('acceptance check 11: a blocked member cannot send a message', async ({
   seller,
   buyer,
   conversationId,
@@ -27,7 +27,7 @@ test('check 11: a blocked member cannot send a message', async ({
   expect(await getStoredMessages(seller, conversationId)).toHaveLength(1);
 });
 
-test("check 11: a blocked member's listings are hidden from the blocker", async ({
+test("acceptance check 11: a blocked member's listings are hidden from the blocker", async ({
   seller,
   buyer,
   openApp,

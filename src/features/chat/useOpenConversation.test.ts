@@ -19,7 +19,7 @@ it('opens the conversation that the server returns', async () => {
 
   await openListingConversation();
 
-  expect(router.push).toHaveBeenCalledWith(`/conversations/${CONVERSATION_ID}`);
+  expect(router.navigate).toHaveBeenCalledWith(`/conversations/${CONVERSATION_ID}`);
 });
 
 it('opens a listed conversation while the server is unreachable', async () => {
@@ -29,7 +29,7 @@ it('opens a listed conversation while the server is unreachable', async () => {
 
   await openListingConversation();
 
-  expect(router.push).toHaveBeenCalledWith(`/conversations/${CONVERSATION_ID}`);
+  expect(router.navigate).toHaveBeenCalledWith(`/conversations/${CONVERSATION_ID}`);
 });
 
 it('shows the reason when the server refuses', async () => {

@@ -25,7 +25,7 @@ export function useOpenConversation(): UseMutationResult<Conversation, Error, st
     onSuccess: (conversation) => {
       queryClient.setQueryData(chatKeys.conversation(conversation.id), conversation);
       void queryClient.invalidateQueries({ queryKey: chatKeys.list, refetchType: 'all' });
-      router.push(`/conversations/${conversation.id}`);
+      router.navigate(`/conversations/${conversation.id}`);
     },
     onError: (error) => showToast(getErrorMessage(error), 'error'),
   });

@@ -43,7 +43,7 @@ function AuditRow({ action, member, moderator, reportId, createdAt }: AuditEntry
       title={t(`auditActions.${action}`)}
       subtitle={joinDetails([getMemberName(member), author])}
       value={formatListTime(createdAt)}
-      onPress={reportId ? () => router.push(`/moderation/reports/${reportId}`) : undefined}
+      onPress={reportId ? () => router.navigate(`/moderation/reports/${reportId}`) : undefined}
     />
   );
 }

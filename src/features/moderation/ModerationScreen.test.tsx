@@ -42,7 +42,7 @@ it('opens a report from its row', async () => {
 
   fireEvent.press(await screen.findByText('Scam or fraud'));
 
-  expect(router.push).toHaveBeenCalledWith('/moderation/reports/report-1');
+  expect(router.navigate).toHaveBeenCalledWith('/moderation/reports/report-1');
 });
 
 it('shows a reason that is not a code as it was written', async () => {

@@ -24,7 +24,7 @@ export function ReportRow({ report }: { report: Report }): ReactElement {
   return (
     <Pressable
       role="button"
-      onPress={() => router.push(`/moderation/reports/${report.id}`)}
+      onPress={() => router.navigate(`/moderation/reports/${report.id}`)}
       className="flex-row items-start gap-3 p-3.5 active:bg-surface-muted"
     >
       <IconTile icon={targetIcons[report.targetType]} tone={isOpen ? 'danger' : 'neutral'} />

@@ -16,7 +16,7 @@ export function NotificationBell(): ReactElement {
       icon={Bell}
       label={t('title')}
       badgeCount={unreadCount}
-      onPress={() => router.push('/notifications')}
+      onPress={() => router.navigate('/notifications')}
     />
   );
 }

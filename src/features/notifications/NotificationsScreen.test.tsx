@@ -87,5 +87,5 @@ it('opens the list from a bell that shows the unread count', async () => {
 
   fireEvent.press(await screen.findByRole('button', { name: 'Notifications, 3' }));
 
-  expect(router.push).toHaveBeenCalledWith('/notifications');
+  expect(router.navigate).toHaveBeenCalledWith('/notifications');
 });

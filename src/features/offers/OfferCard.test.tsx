@@ -67,7 +67,7 @@ describe('terms', () => {
 
     await pressButton('Film camera');
 
-    expect(router.push).toHaveBeenCalledWith('/listings/listing-camera');
+    expect(router.navigate).toHaveBeenCalledWith('/listings/listing-camera');
   });
 
   test('reads in Arabic', async () => {

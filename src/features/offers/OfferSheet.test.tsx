@@ -65,7 +65,9 @@ describe('price offer', () => {
 
     await sendPrice('40');
 
-    await waitFor(() => expect(router.push).toHaveBeenCalledWith('/conversations/conversation-1'));
+    await waitFor(() =>
+      expect(router.navigate).toHaveBeenCalledWith('/conversations/conversation-1'),
+    );
   });
 
   test('takes a suggested price', async () => {
@@ -104,7 +106,7 @@ describe('failure', () => {
 
     await pressControl('button', 'Send offer');
 
-    await waitFor(() => expect(router.push).toHaveBeenCalled());
+    await waitFor(() => expect(router.navigate).toHaveBeenCalled());
     const [first, second] = getSentTerms();
     expect(second).toEqual(first);
   });
@@ -114,7 +116,7 @@ describe('failure', () => {
 
     await sendPrice('41');
 
-    await waitFor(() => expect(router.push).toHaveBeenCalled());
+    await waitFor(() => expect(router.navigate).toHaveBeenCalled());
     const [first, second] = getSentTerms();
     expect(second?.clientId).not.toBe(first?.clientId);
   });
@@ -126,7 +128,9 @@ describe('failure', () => {
 
     await pressControl('button', 'See the open offer');
 
-    await waitFor(() => expect(router.push).toHaveBeenCalledWith('/conversations/conversation-1'));
+    await waitFor(() =>
+      expect(router.navigate).toHaveBeenCalledWith('/conversations/conversation-1'),
+    );
   });
 });
 
@@ -172,7 +176,7 @@ describe('swap offer', () => {
 
     await pressControl('button', 'Post an item');
 
-    expect(router.push).toHaveBeenCalledWith('/listings/new');
+    expect(router.navigate).toHaveBeenCalledWith('/listings/new');
   });
 
   test("lets the seller choose among the buyer's listings", async () => {

@@ -71,7 +71,7 @@ it('opens the conversation of a row', async () => {
 
   fireEvent.press(await screen.findByText('Omar'));
 
-  expect(router.push).toHaveBeenCalledWith(`/conversations/${CONVERSATION_ID}`);
+  expect(router.navigate).toHaveBeenCalledWith(`/conversations/${CONVERSATION_ID}`);
 });
 
 it('shows the unread count', async () => {

@@ -36,7 +36,7 @@ export const ConversationRow = memo(function ConversationRow({
     <Pressable
       role="button"
       aria-label={joinDetails([name, listing.title, unreadLabel, preview.text, time])}
-      onPress={() => router.push(`/conversations/${id}`)}
+      onPress={() => router.navigate(`/conversations/${id}`)}
       className="flex-row items-center gap-3 p-3.5 active:bg-surface-muted"
     >
       <ListingThumbnail photo={listing.photo} className="h-[60px] w-[60px]" />

@@ -30,8 +30,8 @@ export function ConversationHeader({ conversation }: ConversationHeaderProps): R
   const name = getMemberName(otherMember);
   const hasProfile = !otherMember.isDeleted && !conversation.isBlockedByViewer;
   const safety = useSafetyActions({ member: otherMember });
-  const openProfile = (): void => router.push(`/members/${otherMember.id}`);
-  const openListing = (): void => router.push(`/listings/${listing.id}`);
+  const openProfile = (): void => router.navigate(`/members/${otherMember.id}`);
+  const openListing = (): void => router.navigate(`/listings/${listing.id}`);
   const actions = [
     { label: t('actions.viewListing'), icon: Tag, onPress: openListing },
     ...(hasProfile ? [{ label: t('actions.viewProfile'), icon: User, onPress: openProfile }] : []),

@@ -24,7 +24,7 @@ export function ListingStrip({ conversation }: ListingStripProps): ReactElement 
       <Pressable
         role="button"
         accessibilityHint={t('actions.viewListing')}
-        onPress={() => router.push(`/listings/${listing.id}`)}
+        onPress={() => router.navigate(`/listings/${listing.id}`)}
         className="flex-1 flex-row items-center gap-2.5 active:opacity-60"
       >
         <ListingThumbnail photo={listing.photo} className="h-11 w-11" />

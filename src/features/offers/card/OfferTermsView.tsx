@@ -33,7 +33,7 @@ export function OfferTermsView({ offer, onNavigate }: OfferTermsViewProps): Reac
       label: item.title,
       onPress: () => {
         onNavigate?.();
-        router.push(`/listings/${item.listingId}`);
+        router.navigate(`/listings/${item.listingId}`);
       },
     })),
   });

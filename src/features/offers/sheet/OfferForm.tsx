@@ -48,7 +48,7 @@ export function OfferForm({ listing, context, onClose }: OfferFormProps): ReactE
       onSuccess: (offer) => {
         playHaptic('success');
         onClose();
-        if (!context.conversation) router.push(`/conversations/${offer.conversationId}`);
+        if (!context.conversation) router.navigate(`/conversations/${offer.conversationId}`);
       },
       onError: (error) => applyFieldErrors(error, setError, ['listingIds']),
     }),
@@ -98,7 +98,7 @@ export function OfferForm({ listing, context, onClose }: OfferFormProps): ReactE
           submitButton={submitButton}
           onPostItem={() => {
             onClose();
-            router.push('/listings/new');
+            router.navigate('/listings/new');
           }}
         />
       ) : (
