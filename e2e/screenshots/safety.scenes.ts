@@ -25,4 +25,8 @@ test('report and block', async ({ createMember, openApp, language, t, capture })
   await page.goto('/blocked');
   await expect(page.getByText(name)).toBeVisible();
   await capture(page, 'safety-blocked-members');
+
+  await page.getByRole('button', { name: t('safety:unblock.confirm') }).click();
+  await expect(page.getByText(t('safety:blocked.emptyTitle'))).toBeVisible();
+  await capture(page, 'safety-blocked-empty');
 });

@@ -18,10 +18,14 @@ jest.mock('react-native-keyboard-controller', () => ({
 
 const includeHidden = { includeHiddenElements: true };
 
-async function renderView(windowHeight: number, isKeyboardVisible: boolean): Promise<void> {
+async function renderView(
+  windowHeight: number,
+  isKeyboardVisible: boolean,
+  fontScale = 1,
+): Promise<void> {
   new FakeChatServer().addMessage();
   apiMock.onGet(`/conversations/${CONVERSATION_ID}/deal`).reply(200, { deal: createDeal() });
-  Dimensions.set({ window: { width: 320, height: windowHeight, scale: 2, fontScale: 1 } });
+  Dimensions.set({ window: { width: 320, height: windowHeight, scale: 2, fontScale } });
   jest.mocked(useKeyboardState).mockReturnValue(isKeyboardVisible);
   renderWithProviders(<ConversationView conversation={createConversation()} />);
   await screen.findByText('Message 1');
@@ -55,8 +59,11 @@ describe('with the keyboard open', () => {
     expect(screen.getByText('Blue reading chair')).toBeVisible();
   });
 
-  it('hides the listing on a short screen', async () => {
-    await renderView(568, true);
+  it.each([
+    ['on a short screen', 568, 1],
+    ['with large text', 844, 2],
+  ])('hides the listing %s', async (_name, windowHeight, fontScale) => {
+    await renderView(windowHeight, true, fontScale);
 
     expect(screen.getByText('Blue reading chair', includeHidden)).not.toBeVisible();
   });

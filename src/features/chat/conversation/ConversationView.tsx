@@ -25,7 +25,7 @@ import { useMessageHistory } from './useMessageHistory';
 import { useReadReceipts } from './useReadReceipts';
 import { useTimeline } from './useTimeline';
 
-/** Below this window height, the keyboard and the listing would leave no room for messages. */
+/** Below this height, at normal text size, the keyboard and the listing leave no room for messages. */
 const MIN_TALL_WINDOW_HEIGHT = 700;
 
 interface ConversationViewProps {
@@ -42,8 +42,8 @@ export function ConversationView({ conversation }: ConversationViewProps): React
 
   // Hidden parts stay mounted, because the keyboard may belong to one of their sheets.
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const { height: windowHeight } = useWindowDimensions();
-  const isListingHidden = isKeyboardVisible && windowHeight < MIN_TALL_WINDOW_HEIGHT;
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const isListingHidden = isKeyboardVisible && windowHeight < MIN_TALL_WINDOW_HEIGHT * fontScale;
 
   const listRef = useRef<FlatList<TimelineItem>>(null);
   const [menu, setMenu] = useState<{ message: ChatMessage; isOpen: boolean }>();

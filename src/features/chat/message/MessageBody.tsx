@@ -8,6 +8,7 @@ import { Bubble, type BubbleProps } from './Bubble';
 import { LocationBubble } from './LocationBubble';
 import { OfferBubble } from './OfferBubble';
 import { PhotoBubble } from './PhotoBubble';
+import { TextBubble } from './TextBubble';
 import { UnsentPhotoBubble } from './UnsentPhotoBubble';
 import { retryMessage } from '../outbox/outboxStore';
 
@@ -22,15 +23,10 @@ export function MessageBody({ message, bubble }: MessageBodyProps): ReactElement
   const content = getMessageContent(message);
   const isFailed = isOutboxMessage(message) && message.status === 'failed';
   const props = isFailed ? { ...bubble, onPress: () => retryMessage(message) } : bubble;
-  const isOwn = bubble.status !== null;
 
   switch (content.kind) {
     case 'text':
-      return (
-        <Bubble {...props} isFilled={isOwn}>
-          <Text color={isOwn ? 'on-primary' : 'foreground'}>{content.text}</Text>
-        </Bubble>
-      );
+      return <TextBubble {...props} text={content.text} />;
     case 'photo':
       return <UnsentPhotoBubble {...props} clientId={message.clientId} file={content.file} />;
     case 'uploadedPhoto':

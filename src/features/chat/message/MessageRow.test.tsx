@@ -75,6 +75,17 @@ it('replaces the composer after the sender is blocked from the menu', async () =
   expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen();
 });
 
+it.each([
+  ['I have an iPhone 13', 'text-left'],
+  ['عندي iPhone 13 للبيع', 'text-right'],
+])('aligns "%s" by its own direction', async (text, expectedClassName) => {
+  server.addMessage({ text });
+
+  await renderConversation();
+
+  expect(screen.getByText(text)).toHaveProp('className', expectedClassName);
+});
+
 it('offers no report for an own message', async () => {
   server.addMessage({ senderId: VIEWER_ID });
   await renderConversation();

@@ -1,13 +1,15 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { OfferCard } from '@/features/offers/OfferCard';
 
 import type { BubbleProps } from './Bubble';
 import { StatusIcon } from './StatusIcon';
+
+const CARD_WIDTH = 310;
 
 interface OfferBubbleProps extends Pick<BubbleProps, 'status' | 'onLongPress'> {
   offerId: string;
@@ -16,6 +18,7 @@ interface OfferBubbleProps extends Pick<BubbleProps, 'status' | 'onLongPress'> {
 /** The card's photos and buttons take most presses, so the menu also has a button of its own. */
 export function OfferBubble({ offerId, status, onLongPress }: OfferBubbleProps): ReactElement {
   const { t } = useTranslation('chat');
+  const { fontScale } = useWindowDimensions();
   const statusIcon = status && (
     <View accessible role="img" aria-label={t(`status.${status}`)}>
       <StatusIcon status={status} isOnPrimary={false} />
@@ -39,7 +42,8 @@ export function OfferBubble({ offerId, status, onLongPress }: OfferBubbleProps):
       accessible={false}
       tabIndex={-1}
       onLongPress={onLongPress}
-      className="w-[310px] max-w-full"
+      className="max-w-full"
+      style={{ width: CARD_WIDTH * Math.max(fontScale, 1) }}
     >
       <OfferCard offerId={offerId} trailing={statusIcon ?? menuButton} />
     </Pressable>

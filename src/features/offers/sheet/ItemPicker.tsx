@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 // React Native's own FlatList loses its gestures to the sheet on Android.
 import { FlatList } from 'react-native-gesture-handler';
 
@@ -13,6 +13,10 @@ import { playHaptic } from '@/lib/haptics';
 
 import type { PickerItem } from './offerContext';
 import { MAX_OFFERED_LISTINGS } from './offerFormSchema';
+
+const TILE_WIDTH = 104;
+/** A tile widens with the text size, up to where two of them still fit on the screen. */
+const MAX_TILE_SCALE = 1.4;
 
 // The list extends over the sheet's gutter, so that tiles scroll to the edge of the screen.
 const listStyle = { marginHorizontal: -16 };
@@ -80,6 +84,7 @@ interface ItemTileProps {
 }
 
 function ItemTile({ item, isSelected, isDisabled, onPress }: ItemTileProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <Pressable
       role="checkbox"
@@ -87,7 +92,8 @@ function ItemTile({ item, isSelected, isDisabled, onPress }: ItemTileProps): Rea
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={onPress}
-      className={clsx('w-[104px] gap-1 active:opacity-70', isDisabled && 'opacity-40')}
+      style={{ width: TILE_WIDTH * Math.min(Math.max(fontScale, 1), MAX_TILE_SCALE) }}
+      className={clsx('gap-1 active:opacity-70', isDisabled && 'opacity-40')}
     >
       <View
         className={clsx(
