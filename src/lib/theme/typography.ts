@@ -17,35 +17,35 @@ interface VariantStyle {
   maxFontScale?: number;
 }
 
-// Text sizes have one line height for both scripts, so that rows in different languages align.
+// An Arabic line below 1.6 em cuts off the dots of a final ي, which then reads as ى.
 const variantStyles: Record<TextVariant, VariantStyle> = {
   display: {
     fontSize: 36,
-    lineHeight: { latin: 42, arabic: 54 },
+    lineHeight: { latin: 42, arabic: 58 },
     maxFontScale: 1.3,
     weight: 'bold',
     headingFont: 'PlusJakartaSans_800ExtraBold',
   },
   title: {
     fontSize: 26,
-    lineHeight: { latin: 34, arabic: 40 },
+    lineHeight: { latin: 34, arabic: 43 },
     maxFontScale: 1.5,
     weight: 'bold',
     headingFont: 'PlusJakartaSans_800ExtraBold',
   },
   heading: {
     fontSize: 18,
-    lineHeight: { latin: 25, arabic: 28 },
+    lineHeight: { latin: 25, arabic: 30 },
     maxFontScale: 1.85,
     weight: 'bold',
     headingFont: 'PlusJakartaSans_700Bold',
   },
-  label: { fontSize: 16, lineHeight: { latin: 24, arabic: 24 }, weight: 'bold' },
-  body: { fontSize: 15, lineHeight: { latin: 22, arabic: 22 }, weight: 'regular' },
-  compact: { fontSize: 14, lineHeight: { latin: 21, arabic: 21 }, weight: 'regular' },
-  secondary: { fontSize: 13, lineHeight: { latin: 19, arabic: 19 }, weight: 'regular' },
-  caption: { fontSize: 12, lineHeight: { latin: 18, arabic: 18 }, weight: 'regular' },
-  tab: { fontSize: 11, lineHeight: { latin: 16, arabic: 16 }, weight: 'semibold' },
+  label: { fontSize: 16, lineHeight: { latin: 24, arabic: 27 }, weight: 'bold' },
+  body: { fontSize: 15, lineHeight: { latin: 22, arabic: 25 }, weight: 'regular' },
+  compact: { fontSize: 14, lineHeight: { latin: 21, arabic: 24 }, weight: 'regular' },
+  secondary: { fontSize: 13, lineHeight: { latin: 19, arabic: 22 }, weight: 'regular' },
+  caption: { fontSize: 12, lineHeight: { latin: 18, arabic: 20 }, weight: 'regular' },
+  tab: { fontSize: 11, lineHeight: { latin: 16, arabic: 18 }, weight: 'semibold' },
 };
 
 export const textFonts: Record<Script, Record<FontWeight, FontFamily>> = {
