@@ -9,6 +9,8 @@ test.each([
   ['en', 500, 'JPY', 'JPY 500'],
   ['en', 0, 'JOD', 'Free'],
   ['ar', 180_000, 'JOD', '١٨٠ د.أ'],
+  ['ar', 1_250_000, 'JOD', '١٢٥٠ د.أ'],
+  ['ar', 25_000_000_000, 'IQD', '٢٥٬٠٠٠٬٠٠٠ د.ع'],
   ['ar', 8050, 'JOD', '٨٫٠٥ د.أ'],
 ])('in %s, %d minor units of %s read %p', async (language, priceMinor, currency, expected) => {
   await i18n.changeLanguage(language);

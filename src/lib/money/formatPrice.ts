@@ -24,7 +24,10 @@ function formatFraction(fraction: string): string {
 export function formatPrice(priceMinor: number, currency: string): string {
   if (priceMinor === 0) return i18n.t('free');
   const { whole, fraction } = splitPrice(priceMinor, currency);
-  const amount = formatNumber(Number(whole)) + (fraction && formatFraction(fraction));
+  // A single Arabic thousands separator reads as the decimal one: ١٬٢٥٠ as 1.250.
+  const useGrouping = getLanguage() !== 'ar' || Number(whole) >= 1_000_000;
+  const amount =
+    formatNumber(Number(whole), { useGrouping }) + (fraction && formatFraction(fraction));
   return i18n.t('price', { amount, currency: getCurrencySymbol(currency) });
 }
 
