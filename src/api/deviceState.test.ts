@@ -12,6 +12,7 @@ function changeAppState(state: AppStateStatus): void {
 }
 
 beforeEach(async () => {
+  Object.assign(AppState, { currentState: 'active' });
   addAppStateListener.mockReturnValue({ remove: jest.fn() });
   subscribeToDeviceState();
   await waitFor(() => expect(onlineManager.isOnline()).toBe(true));
@@ -36,4 +37,12 @@ it('reads the network state again when the app returns to the foreground', async
   changeAppState('active');
 
   await waitFor(() => expect(onlineManager.isOnline()).toBe(false));
+});
+
+it('has no focus when the system launches the app in the background', () => {
+  Object.assign(AppState, { currentState: 'background' });
+
+  subscribeToDeviceState();
+
+  expect(focusManager.isFocused()).toBe(false);
 });

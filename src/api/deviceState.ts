@@ -20,6 +20,8 @@ export function subscribeToDeviceState(): void {
   });
 
   focusManager.setEventListener((setFocused) => {
+    // The system can launch the app in the background, where no change event follows.
+    setFocused(AppState.currentState !== 'background');
     const subscription = AppState.addEventListener('change', (state) => {
       setFocused(state === 'active');
     });
