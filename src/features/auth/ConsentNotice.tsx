@@ -20,7 +20,7 @@ export function ConsentNotice(): ReactElement {
           <Pressable
             key={name}
             role="link"
-            onPress={() => router.push(`/${name}`)}
+            onPress={() => router.navigate(`/${name}`)}
             className="min-h-11 justify-center px-3 active:opacity-60"
           >
             <Text variant="secondary" weight="bold" color="primary-text">

@@ -20,7 +20,10 @@ test('a requested code leads to Reset password', async () => {
   await pressButton('Send code');
 
   await waitFor(() => {
-    expect(router.push).toHaveBeenCalledWith({ pathname: '/reset-password', params: { email } });
+    expect(router.navigate).toHaveBeenCalledWith({
+      pathname: '/reset-password',
+      params: { email },
+    });
   });
 });
 
@@ -30,5 +33,5 @@ test('a refused request stays on the screen and names the limit', async () => {
   await pressButton('Send code');
 
   expect(await screen.findByText(/Too many codes requested/)).toBeOnTheScreen();
-  expect(router.push).not.toHaveBeenCalled();
+  expect(router.navigate).not.toHaveBeenCalled();
 });

@@ -23,7 +23,7 @@ export function ForgotPasswordScreen(): ReactElement {
   });
   const submission = useFormSubmission(form, async ({ email }) => {
     await requestResetCode({ email });
-    router.push({ pathname: '/reset-password', params: { email } });
+    router.navigate({ pathname: '/reset-password', params: { email } });
   });
 
   return (

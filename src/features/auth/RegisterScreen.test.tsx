@@ -94,5 +94,5 @@ test.each([
 
   fireEvent.press(screen.getByRole('link', { name }));
 
-  expect(router.push).toHaveBeenCalledWith(pathname);
+  expect(router.navigate).toHaveBeenCalledWith(pathname);
 });

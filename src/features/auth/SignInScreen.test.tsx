@@ -71,7 +71,7 @@ test('Forgot password receives the typed address', async () => {
 
   await pressButton('Forgot password?');
 
-  expect(router.push).toHaveBeenCalledWith({
+  expect(router.navigate).toHaveBeenCalledWith({
     pathname: '/forgot-password',
     params: { email: 'layla@example.com' },
   });

@@ -34,7 +34,7 @@ export function SignInScreen(): ReactElement {
   });
 
   function openForgotPassword(): void {
-    router.push({ pathname: '/forgot-password', params: { email: form.getValues('email') } });
+    router.navigate({ pathname: '/forgot-password', params: { email: form.getValues('email') } });
   }
 
   return (

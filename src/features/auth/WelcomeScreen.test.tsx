@@ -16,7 +16,7 @@ test.each([
 ])('%s opens %s', async (label, pathname) => {
   await pressButton(label);
 
-  expect(router.push).toHaveBeenCalledWith(pathname);
+  expect(router.navigate).toHaveBeenCalledWith(pathname);
 });
 
 test('the toggle switches to the language that it names', async () => {

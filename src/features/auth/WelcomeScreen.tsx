@@ -48,12 +48,12 @@ export function WelcomeScreen(): ReactElement {
         <Button
           label={t('register.submit')}
           variant="inverse"
-          onPress={() => router.push('/register')}
+          onPress={() => router.navigate('/register')}
         />
         <Button
           label={t('signIn.submit')}
           variant="inverseOutline"
-          onPress={() => router.push('/sign-in')}
+          onPress={() => router.navigate('/sign-in')}
         />
       </View>
     </View>

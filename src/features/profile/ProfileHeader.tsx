@@ -24,7 +24,7 @@ export function ProfileHeader(): ReactElement {
       <Pressable
         role="button"
         accessibilityHint={t('openPublicProfile')}
-        onPress={() => router.push(`/members/${id}`)}
+        onPress={() => router.navigate(`/members/${id}`)}
         className="flex-1 flex-row items-center gap-3.5 active:opacity-70"
       >
         <Avatar name={displayName} url={avatarUrl} size={60} />
@@ -40,7 +40,7 @@ export function ProfileHeader(): ReactElement {
       <IconButton
         icon={Pencil}
         label={t('edit.title')}
-        onPress={() => router.push('/edit-profile')}
+        onPress={() => router.navigate('/edit-profile')}
       />
     </View>
   );

@@ -55,7 +55,7 @@ test.each([
 
   await pressButton(name);
 
-  expect(router.push).toHaveBeenCalledWith(pathname);
+  expect(router.navigate).toHaveBeenCalledWith(pathname);
 });
 
 test('Moderation is hidden from other members', async () => {

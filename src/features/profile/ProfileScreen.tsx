@@ -43,41 +43,53 @@ export function ProfileScreen(): ReactElement {
           icon={MapPin}
           title={t('location')}
           subtitle={joinDetails([homeLabel, formatDistance(radiusKm)])}
-          onPress={() => router.push('/set-location')}
+          onPress={() => router.navigate('/set-location')}
         />
         <ListRow
           icon={Heart}
           title={t('saved')}
           value={favoriteCount > 0 ? formatNumber(favoriteCount) : undefined}
-          onPress={() => router.push('/saved')}
+          onPress={() => router.navigate('/saved')}
         />
         {isModerator && (
-          <ListRow icon={Flag} title={t('moderation')} onPress={() => router.push('/moderation')} />
+          <ListRow
+            icon={Flag}
+            title={t('moderation')}
+            onPress={() => router.navigate('/moderation')}
+          />
         )}
       </ListGroup>
       <AppearanceSettings />
       <NotificationSettings />
       <PushPermissionBanner />
       <ListGroup title={t('account')}>
-        <ListRow icon={Ban} title={t('blockedMembers')} onPress={() => router.push('/blocked')} />
+        <ListRow
+          icon={Ban}
+          title={t('blockedMembers')}
+          onPress={() => router.navigate('/blocked')}
+        />
         <ListRow
           icon={KeyRound}
           title={t('changePassword.title')}
-          onPress={() => router.push('/change-password')}
+          onPress={() => router.navigate('/change-password')}
         />
       </ListGroup>
       <ListGroup>
         <ListRow
           icon={BookOpen}
           title={t('legal:rules.title')}
-          onPress={() => router.push('/rules')}
+          onPress={() => router.navigate('/rules')}
         />
         <ListRow
           icon={ShieldCheck}
           title={t('legal:privacy.title')}
-          onPress={() => router.push('/privacy')}
+          onPress={() => router.navigate('/privacy')}
         />
-        <ListRow icon={Info} title={t('legal:about.title')} onPress={() => router.push('/about')} />
+        <ListRow
+          icon={Info}
+          title={t('legal:about.title')}
+          onPress={() => router.navigate('/about')}
+        />
       </ListGroup>
       <ListGroup>
         <ListRow

@@ -35,7 +35,7 @@ export function MainTabBar({ state, navigation }: BottomTabBarProps): ReactEleme
         isSelected: state.routes[state.index]?.name === routeName,
         onPress: () => selectTab(routeName),
       }))}
-      centerAction={{ label: t('tabs.sell'), onPress: () => router.push('/listings/new') }}
+      centerAction={{ label: t('tabs.sell'), onPress: () => router.navigate('/listings/new') }}
     />
   );
 }
