@@ -39,7 +39,8 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { className, color } = tones[tone];
   const hasLargeText = useHasLargeText();
-  const actionButton = action && <BannerAction color={color} {...action} />;
+  const actionColor = tone === 'neutral' ? 'primary-text' : color;
+  const actionButton = action && <BannerAction color={actionColor} {...action} />;
 
   return (
     <View

@@ -11,6 +11,8 @@ interface ConfirmSheetProps extends SheetState {
   /** Says what will happen. */
   message: string;
   confirmLabel: string;
+  /** Replaces "Cancel" when the action itself cancels something. */
+  cancelLabel?: string;
   /** The caller closes the sheet, at once or when its request has succeeded. */
   onConfirm: () => void;
   isDestructive?: boolean;
@@ -25,6 +27,7 @@ export function ConfirmSheet({
   title,
   message,
   confirmLabel,
+  cancelLabel,
   onConfirm,
   isDestructive = false,
   isBusy = false,
@@ -43,7 +46,12 @@ export function ConfirmSheet({
           isBusy={isBusy}
           onPress={onConfirm}
         />
-        <Button label={t('cancel')} variant="secondary" isDisabled={isBusy} onPress={onClose} />
+        <Button
+          label={cancelLabel ?? t('cancel')}
+          variant="secondary"
+          isDisabled={isBusy}
+          onPress={onClose}
+        />
       </View>
     </Sheet>
   );

@@ -11,6 +11,9 @@ import { useAccount } from '@/features/session/useAccount';
 import { formatMonthYear } from '@/lib/dates';
 import { formatRating, joinDetails } from '@/lib/format';
 
+/** A longer name is set smaller, so that it is shown whole. */
+const MAX_TITLE_NAME_LENGTH = 14;
+
 export function ProfileHeader(): ReactElement {
   const { t } = useTranslation('profile');
   const { id, displayName, avatarUrl, ratingAverage, ratingCount, createdAt } = useAccount();
@@ -29,7 +32,7 @@ export function ProfileHeader(): ReactElement {
       >
         <Avatar name={displayName} url={avatarUrl} size={60} />
         <View className="flex-1">
-          <Text variant="title" numberOfLines={2}>
+          <Text variant={displayName.length > MAX_TITLE_NAME_LENGTH ? 'heading' : 'title'}>
             {displayName}
           </Text>
           <Text variant="secondary" color="foreground-muted">
