@@ -13,7 +13,7 @@ import { IconTile } from '@/components/IconTile';
 import type { SheetState } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/toastStore';
-import { signOut } from '@/features/session/session';
+import { eraseSession } from '@/features/session/session';
 
 const CONSEQUENCES = [
   { name: 'listings', icon: Archive },
@@ -27,7 +27,7 @@ export function DeleteAccountSheet({ isOpen, onClose }: SheetState): ReactElemen
     mutationFn: deleteAccount,
     onSuccess: async () => {
       onClose();
-      await signOut();
+      await eraseSession();
       showToast(t('deleteAccount.done'), 'success');
     },
   });

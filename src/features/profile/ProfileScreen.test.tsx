@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { setTokens } from '@/api/tokens';
 import { enqueueMessage } from '@/features/chat/outbox/outboxStore';
 import { saveDraft } from '@/features/listing-editor/draftStore';
 import { createEmptyValues } from '@/features/listing-editor/formValues';
@@ -129,6 +130,18 @@ describe('deleting the account', () => {
 
     await waitFor(() => expect(getAccount()).toBeNull());
     expect(await screen.findByText('Your account is deleted.')).toBeOnTheScreen();
+  });
+
+  test('does not revoke the session, which the server has already ended', async () => {
+    apiMock.onDelete('/account').reply(204);
+    await renderProfile();
+    await act(() => setTokens({ accessToken: 'access', refreshToken: 'refresh' }));
+
+    await pressButton('Delete account');
+    await pressButton('Delete my account');
+
+    await screen.findByText('Your account is deleted.');
+    expect(apiMock.history.post).toEqual([]);
   });
 
   test('keeps the session when the request fails', async () => {

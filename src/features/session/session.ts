@@ -41,7 +41,11 @@ export async function startSession(response: Schemas['AuthResponse']): Promise<v
 export async function signOut(): Promise<void> {
   const tokens = getTokens();
   if (tokens) void setTokenToRevoke(tokens.refreshToken).then(revokeSignedOutSession);
+  await eraseSession();
+}
 
+/** Erases the session and the member's data from the device, without telling the server. */
+export async function eraseSession(): Promise<void> {
   useSessionStore.setState({ account: null, isExpired: false });
   await Promise.all([clearTokens(), clearCaches(), resetMemberData()]);
   useSessionStore.setState({ dataOwnerId: null });
