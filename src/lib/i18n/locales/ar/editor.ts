@@ -40,7 +40,7 @@ export const editor = {
     remove: 'إزالة الصورة',
     unfinished: 'تعذّر رفع إحدى الصور. أعد رفعها أو أزِلها.',
   },
-  title: { label: 'العنوان', placeholder: 'ما اسم الغرض؟' },
+  title: { label: 'عنوان الإعلان', placeholder: 'ما اسم الغرض؟' },
   type: { label: 'أعرضه', sale: 'للبيع', exchange: 'للمقايضة', both: 'بيع أو مقايضة' },
   price: 'السعر',
   pricePlaceholder: 'صفر للمجاني',
@@ -50,7 +50,7 @@ export const editor = {
   category: { label: 'الفئة', placeholder: 'اختر' },
   wants: { label: 'المطلوب في المقابل', placeholder: 'دراجة أو كرسي أو كتب مثلًا' },
   condition: 'الحالة',
-  description: { label: 'الوصف', placeholder: 'المقاس، مدة الاستخدام، أي عيوب…' },
+  description: { label: 'الوصف', placeholder: 'مثل المقاس ومدة الاستخدام وأي عيوب' },
   location: {
     label: 'الموقع',
     change: 'تغيير',
