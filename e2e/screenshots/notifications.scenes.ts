@@ -1,7 +1,7 @@
 import { expect, test } from './sceneTest';
 import { createListing } from '../support/api';
 import { createConversation, sendMessages } from '../support/chat';
-import { openBrowseWithSocket } from '../support/push';
+import { openBrowseWithSocket, setAppVisibility } from '../support/push';
 
 const texts = {
   en: { name: 'Omar', title: 'Two-person tent', message: 'Could we meet at six by the library?' },
@@ -33,4 +33,15 @@ test('notifications', async ({ createMember, createPage, language, t, capture })
   await page.goto('/notifications');
   await expect(page.getByText(message)).toBeVisible();
   await capture(page, 'notifications-list');
+});
+
+test('notification permission denied', async ({ createMember, openApp, t, capture }) => {
+  const page = await openApp('/notifications', { member: await createMember() });
+  await expect(page.getByText(t('notifications:empty.title'))).toBeVisible();
+  await page.evaluate(() => (window.fakePush.permission = 'blocked'));
+
+  await setAppVisibility(page, 'hidden');
+  await setAppVisibility(page, 'visible');
+  await expect(page.getByText(t('notifications:permission.openSettings'))).toBeVisible();
+  await capture(page, 'notifications-permission-denied');
 });

@@ -13,6 +13,7 @@ import {
   updateConversation,
 } from './chatCache';
 import { createMessagesQuery } from './queries';
+import { chatKeys } from './queryKeys';
 import { hideTypingIndicator } from './typingStore';
 
 export function applyNewMessage(queryClient: QueryClient, message: Message): void {
@@ -69,4 +70,18 @@ export function applyConversationListingUpdate(
   { conversationId, listing }: ServerEvents['listing:update'],
 ): void {
   updateConversation(queryClient, conversationId, () => ({ listing }));
+  if (listing.status === 'archived') refreshOtherMembers(queryClient);
+}
+
+export function applyMessageError(
+  queryClient: QueryClient,
+  { code }: ServerEvents['message:error'],
+): void {
+  if (code === 'member_unavailable') refreshOtherMembers(queryClient);
+}
+
+/** No event announces an account deletion, but an archived listing or a refusal can follow one. */
+function refreshOtherMembers(queryClient: QueryClient): void {
+  void queryClient.invalidateQueries({ queryKey: chatKeys.conversations });
+  void queryClient.invalidateQueries({ queryKey: chatKeys.list });
 }

@@ -1,4 +1,5 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
+import { addNetworkStateListener, type NetworkStateType } from 'expo-network';
 
 import { MESSAGE_PAGE_SIZE } from '@/api/conversations';
 import { queryClient } from '@/api/queryClient';
@@ -81,6 +82,17 @@ it('catches up when the app returns to the foreground', async () => {
   await flushNetwork();
 
   expect(client.getShownTexts()).toEqual(['Message 1']);
+});
+
+it.each([
+  ['replaces', 'CELLULAR', false],
+  ['keeps', 'WIFI', true],
+])('%s a Wi-Fi connection when the device reports %s', (_verb, type, expectedIsConnected) => {
+  const [listener] = jest.mocked(addNetworkStateListener).mock.lastCall ?? [];
+
+  listener?.({ type: type as NetworkStateType, isConnected: true });
+
+  expect(socketMock).toMatchObject({ connected: expectedIsConnected, active: true });
 });
 
 describe('a removed message', () => {

@@ -1,7 +1,13 @@
 import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
 
-import { connectSocket, disconnectSocket, subscribeToConnection } from '@/api/socket';
+import {
+  connectSocket,
+  disconnectSocket,
+  restartSocket,
+  subscribeToConnection,
+} from '@/api/socket';
 
+import { subscribeToNetworkSwitch } from './networkSwitch';
 import { catchUp, subscribeToCacheEvents } from './serverEvents';
 
 /** Keeps the socket connected and the query cache current until the returned function is called. */
@@ -12,6 +18,8 @@ export function startRealtime(queryClient: QueryClient): () => void {
       if (isConnected) catchUp(queryClient);
     }),
     onlineManager.subscribe((isOnline) => (isOnline ? connectSocket() : disconnectSocket())),
+    // A socket on the previous network looks open until its heartbeat times out.
+    subscribeToNetworkSwitch(restartSocket),
     // The system suspends a backgrounded app's socket without reporting a disconnect.
     focusManager.subscribe((isFocused) => {
       if (!isFocused || !onlineManager.isOnline()) return;

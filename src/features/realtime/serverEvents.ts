@@ -3,6 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { subscribeToServerEvent } from '@/api/socket';
 import {
   applyConversationListingUpdate,
+  applyMessageError,
   applyMessageUpdate,
   applyNewMessage,
   applyReceiptUpdate,
@@ -22,6 +23,7 @@ export function subscribeToCacheEvents(queryClient: QueryClient): (() => void)[]
   return [
     subscribeToServerEvent('message:new', (message) => applyNewMessage(queryClient, message)),
     subscribeToServerEvent('message:update', (message) => applyMessageUpdate(queryClient, message)),
+    subscribeToServerEvent('message:error', (error) => applyMessageError(queryClient, error)),
     subscribeToServerEvent('receipt:update', (receipt) => applyReceiptUpdate(queryClient, receipt)),
     subscribeToServerEvent('unread:update', (update) => applyUnreadUpdate(queryClient, update)),
     subscribeToServerEvent('typing:update', (update) => showTypingIndicator(update.conversationId)),

@@ -110,6 +110,7 @@ describe('live updates', () => {
     async (status, isReservedForViewer, text) => {
       await renderConversation();
       const listing = { ...server.conversation.listing, status, isReservedForViewer };
+      server.conversation.listing = listing;
 
       server.emit('listing:update', { conversationId: CONVERSATION_ID, listing });
 
@@ -186,6 +187,29 @@ describe('live updates', () => {
     await screen.findByText('Message 13');
 
     expect(renderBody.mock.calls.map(([{ message }]) => message.clientId)).toEqual(['client-13']);
+  });
+});
+
+describe('when the other member deletes their account', () => {
+  beforeEach(async () => {
+    await renderConversation();
+    server.conversation.otherMember = { ...server.conversation.otherMember, isDeleted: true };
+  });
+
+  it('hides their name once their listing is archived', async () => {
+    const listing = { ...server.conversation.listing, status: 'archived' } as const;
+
+    server.emit('listing:update', { conversationId: CONVERSATION_ID, listing });
+
+    expect(await screen.findByText('Deleted member')).toBeOnTheScreen();
+  });
+
+  it('replaces the composer once a message to them is refused', async () => {
+    server.refusalCode = 'member_unavailable';
+
+    fireEvent.press(screen.getByRole('button', { name: 'Is it available?' }));
+
+    expect(await screen.findByText('This member deleted their account.')).toBeOnTheScreen();
   });
 });
 
