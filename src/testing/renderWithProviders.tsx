@@ -12,6 +12,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { configureApiClient } from '@/api/client';
 import { queryClient } from '@/api/queryClient';
 import { loadTokens } from '@/api/tokens';
+import { hideToast } from '@/components/toastStore';
 import { expireSession } from '@/features/session/session';
 import { type Account, useSessionStore } from '@/features/session/sessionStore';
 import { AppProviders } from '@/features/shell/AppProviders';
@@ -44,6 +45,7 @@ notifyManager.setNotifyFunction((notify) => void act(notify));
 afterEach(() => {
   cleanup();
   queryClient.clear();
+  hideToast();
   onlineManager.setOnline(true);
 });
 

@@ -51,7 +51,7 @@ describe('for a buyer', () => {
 
     await pressButton('Chat with seller');
 
-    await waitFor(() => expect(router.push).toHaveBeenCalledWith('/conversations/chat-1'));
+    await waitFor(() => expect(router.navigate).toHaveBeenCalledWith('/conversations/chat-1'));
   });
 
   test('has no owner actions', async () => {
