@@ -21,7 +21,7 @@ export function BrowseHeader(): ReactElement {
       <Pressable
         role="button"
         aria-label={t('changeLocation', { distance, place: homeLabel })}
-        onPress={() => router.push('/set-location')}
+        onPress={() => router.navigate('/set-location')}
         className="shrink active:opacity-60"
       >
         <Text variant="secondary" color="foreground-muted">

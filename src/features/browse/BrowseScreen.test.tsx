@@ -45,12 +45,28 @@ describe('the grid', () => {
     expect(screen.getByText(/^1\.5 km/)).toBeVisible();
   });
 
+  test("marks the member's own card in place of its distance", async () => {
+    replyWithListings([createListing({ ownerId: 'member-1' })]);
+
+    renderWithProviders(<BrowseScreen />);
+
+    expect(await screen.findByText(/^Yours/)).toBeVisible();
+  });
+
+  test('calls a sale at no price a giveaway', async () => {
+    replyWithListings([createListing({ type: 'sale', priceMinor: 0 })]);
+
+    renderWithProviders(<BrowseScreen />);
+
+    expect(await screen.findByText('Giveaway')).toBeVisible();
+  });
+
   test('opens the listing of a pressed card', async () => {
     await renderLoadedScreen();
 
     await pressButton(/^Reading chair/);
 
-    expect(router.push).toHaveBeenCalledWith('/listings/listing-1');
+    expect(router.navigate).toHaveBeenCalledWith('/listings/listing-1');
   });
 
   test('loads the next page by its cursor', async () => {

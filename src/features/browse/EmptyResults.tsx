@@ -49,7 +49,7 @@ export function EmptyResults({ filters, refreshControl }: EmptyResultsProps): Re
       orbitIcons={GOODS_ICONS}
       title={t('empty.title')}
       message={t('empty.message')}
-      action={{ label: t('listings:postItem'), onPress: () => router.push('/listings/new') }}
+      action={{ label: t('listings:postItem'), onPress: () => router.navigate('/listings/new') }}
       secondaryAction={widenRadius}
       refreshControl={refreshControl}
     />

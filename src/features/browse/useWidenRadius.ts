@@ -25,7 +25,7 @@ export function useWidenRadius(): ButtonAction {
 
   const nextRadiusKm = RADIUS_STEPS_KM.find((radiusKm) => radiusKm > account.radiusKm);
   if (nextRadiusKm === undefined) {
-    return { label: t('empty.changeLocation'), onPress: () => router.push('/set-location') };
+    return { label: t('empty.changeLocation'), onPress: () => router.navigate('/set-location') };
   }
   return {
     label: t('empty.widen', { distance: formatDistance(nextRadiusKm) }),

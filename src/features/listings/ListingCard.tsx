@@ -12,6 +12,7 @@ import { formatRelativeTime } from '@/lib/dates';
 import { formatDistance, joinDetails } from '@/lib/format';
 
 import { formatListingPrice } from './formatListingPrice';
+import { getBadgeLabel } from './getBadgeLabel';
 import { ListingBadge } from './ListingBadge';
 import { useOpenListing } from './useOpenListing';
 
@@ -24,13 +25,13 @@ export const ListingCard = memo(function ListingCard({ listing }: ListingCardPro
   const { t } = useTranslation('listings');
   const openListing = useOpenListing();
   const isOwner = listing.ownerId === useAccount().id;
-  const { title, photo, distanceKm, status, type } = listing;
+  const { title, photo, distanceKm } = listing;
   const price = formatListingPrice(listing);
   const details = joinDetails([
-    distanceKm !== null && formatDistance(distanceKm),
+    isOwner ? t('ownListing') : distanceKm !== null && formatDistance(distanceKm),
     formatRelativeTime(listing.createdAt),
   ]);
-  const badgeLabel = status === 'active' ? t(`types.${type}`) : t(`statuses.${status}`);
+  const badgeLabel = getBadgeLabel(listing);
 
   return (
     <View className="flex-1">

@@ -11,7 +11,7 @@ export function useOpenListing(): (listing: ListingSummary) => void {
   const router = useRouter();
   return (listing) => {
     queryClient.setQueryData(listingKeys.lastOpened, listing);
-    router.push(`/listings/${listing.id}`);
+    router.navigate(`/listings/${listing.id}`);
   };
 }
 

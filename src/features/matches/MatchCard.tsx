@@ -40,7 +40,7 @@ export function MatchCard({ match, onOffer }: MatchCardProps): ReactElement {
     <Card className="gap-2.5 p-3">
       <Pressable
         role="button"
-        onPress={() => router.push(`/members/${otherMember.id}`)}
+        onPress={() => router.navigate(`/members/${otherMember.id}`)}
         className="-my-1 min-h-11 flex-row items-center gap-2.5 active:opacity-70"
       >
         <Avatar name={otherMember.displayName} url={otherMember.avatarUrl} size={32} />

@@ -36,7 +36,7 @@ test('a photo opens its listing', async () => {
 
   fireEvent.press(await screen.findByRole('button', { name: 'Reading chair' }));
 
-  expect(router.push).toHaveBeenCalledWith('/listings/listing-1');
+  expect(router.navigate).toHaveBeenCalledWith('/listings/listing-1');
 });
 
 test('"Offer this swap" opens an offer with the own listing selected', async () => {
@@ -58,7 +58,7 @@ test('a skeleton precedes the empty state, which leads to posting an item', asyn
 
   fireEvent.press(await screen.findByRole('button', { name: 'Post an item' }));
 
-  expect(router.push).toHaveBeenCalledWith('/listings/new');
+  expect(router.navigate).toHaveBeenCalledWith('/listings/new');
 });
 
 test('a server error shows a retry, not the empty state', async () => {

@@ -41,7 +41,10 @@ export function MatchesScreen(): ReactElement {
             orbitIcons={GOODS_ICONS}
             title={t('empty.title')}
             message={t('empty.message')}
-            action={{ label: t('listings:postItem'), onPress: () => router.push('/listings/new') }}
+            action={{
+              label: t('listings:postItem'),
+              onPress: () => router.navigate('/listings/new'),
+            }}
             refreshControl={refreshControl}
           />
         }

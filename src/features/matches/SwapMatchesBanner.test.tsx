@@ -42,7 +42,7 @@ test('opens the matches of its listing', async () => {
 
   fireEvent.press(await screen.findByRole('button'));
 
-  expect(router.push).toHaveBeenCalledWith({
+  expect(router.navigate).toHaveBeenCalledWith({
     pathname: '/matches',
     params: { listingId: 'own-1' },
   });

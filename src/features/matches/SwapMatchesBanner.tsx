@@ -32,7 +32,7 @@ export function SwapMatchesBanner({
   return (
     <Pressable
       role="button"
-      onPress={() => router.push({ pathname: '/matches', params: { listingId } })}
+      onPress={() => router.navigate({ pathname: '/matches', params: { listingId } })}
       className={clsx(
         'flex-row items-center gap-3 rounded-card bg-swap-subtle px-3.5 py-3 active:opacity-70',
         className,

@@ -20,7 +20,7 @@ export function ReviewRow({ review }: ReviewRowProps): ReactElement {
   const { author, text } = review;
   return (
     <View className="pb-3">
-      <Card className="gap-2 p-3.5" onPress={() => router.push(`/members/${author.id}`)}>
+      <Card className="gap-2 p-3.5" onPress={() => router.navigate(`/members/${author.id}`)}>
         <View className="flex-row items-center gap-3">
           <Avatar name={author.displayName} url={author.avatarUrl} size={40} />
           <View className="flex-1 items-start gap-0.5">

@@ -55,7 +55,7 @@ test('a favorite opens its listing', async () => {
 
   fireEvent.press(await screen.findByText('Reading chair'));
 
-  expect(router.push).toHaveBeenCalledWith('/listings/listing-1');
+  expect(router.navigate).toHaveBeenCalledWith('/listings/listing-1');
 });
 
 test('a search without text is titled by its first filter', async () => {

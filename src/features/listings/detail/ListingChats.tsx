@@ -26,7 +26,7 @@ export function ListingChats({ listingId }: ListingChatsProps): ReactElement | n
           key={conversationId}
           title={member.displayName}
           leading={<Avatar name={member.displayName} url={member.avatarUrl} size={36} />}
-          onPress={() => router.push(`/conversations/${conversationId}`)}
+          onPress={() => router.navigate(`/conversations/${conversationId}`)}
         />
       ))}
     </ListGroup>

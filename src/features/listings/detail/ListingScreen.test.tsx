@@ -118,7 +118,7 @@ describe('for the owner', () => {
 
     fireEvent.press(await screen.findByRole('button', { name: /Nour/ }));
 
-    expect(router.push).toHaveBeenCalledWith('/conversations/chat-3');
+    expect(router.navigate).toHaveBeenCalledWith('/conversations/chat-3');
   });
 
   test('can only delete a completed listing', async () => {

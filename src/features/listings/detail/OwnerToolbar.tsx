@@ -24,7 +24,7 @@ export function OwnerToolbar({ listing, onAction }: OwnerToolbarProps): ReactEle
         <IconButton
           icon={Pencil}
           label={t('edit')}
-          onPress={() => router.push(`/listings/${listing.id}/edit`)}
+          onPress={() => router.navigate(`/listings/${listing.id}/edit`)}
         />
       )}
       {listing.status !== 'archived' && (

@@ -28,7 +28,7 @@ export function SellerCard({ seller }: SellerCardProps): ReactElement {
         title={name}
         subtitle={seller.isDeleted ? undefined : details}
         leading={<Avatar name={name} url={seller.avatarUrl} />}
-        onPress={seller.isDeleted ? undefined : () => router.push(`/members/${seller.id}`)}
+        onPress={seller.isDeleted ? undefined : () => router.navigate(`/members/${seller.id}`)}
       />
     </Card>
   );

@@ -32,7 +32,7 @@ export function EmptyOwnListings({ status }: EmptyOwnListingsProps): ReactElemen
       orbitIcons={status === 'active' ? GOODS_ICONS : []}
       title={t(`mine.empty.${status}.title`)}
       message={t(`mine.empty.${status}.message`)}
-      action={{ label: t('postItem'), onPress: () => router.push('/listings/new') }}
+      action={{ label: t('postItem'), onPress: () => router.navigate('/listings/new') }}
     />
   );
 }

@@ -48,7 +48,7 @@ test('the empty state leads to the editor', async () => {
 
   await pressButton('Post an item');
 
-  expect(router.push).toHaveBeenCalledWith('/listings/new');
+  expect(router.navigate).toHaveBeenCalledWith('/listings/new');
 });
 
 test('a reserved row leaves Active before the server answers', async () => {
@@ -86,7 +86,7 @@ test("a row's menu opens the editor", async () => {
 
   await pressButton('Edit');
 
-  expect(router.push).toHaveBeenCalledWith('/listings/listing-1/edit');
+  expect(router.navigate).toHaveBeenCalledWith('/listings/listing-1/edit');
 });
 
 test('making a listing available warns about its accepted offer first', async () => {

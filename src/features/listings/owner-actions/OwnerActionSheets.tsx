@@ -33,7 +33,7 @@ export function OwnerActionSheets({
   const editAction: SheetAction = {
     label: t('common:edit'),
     icon: Pencil,
-    onPress: () => router.push(`/listings/${listing.id}/edit`),
+    onPress: () => router.navigate(`/listings/${listing.id}/edit`),
   };
   const deleteAction: SheetAction = {
     label: t('common:delete'),

@@ -12,6 +12,8 @@ export const listings = {
   conditions: { new: 'جديد', 'like-new': 'شبه جديد', good: 'جيد', fair: 'مقبول' },
   types: { sale: 'للبيع', exchange: 'مقايضة', both: 'بيع أو مقايضة' },
   statuses: { active: 'معروض', reserved: 'محجوز', completed: 'مكتمل', archived: 'مؤرشف' },
+  giveaway: 'للإهداء',
+  ownListing: 'إعلانك',
   postItem: 'إضافة إعلان',
   detail: {
     condition: 'الحالة',

@@ -17,6 +17,8 @@ export const listings = {
     completed: 'Completed',
     archived: 'Archived',
   },
+  giveaway: 'Giveaway',
+  ownListing: 'Yours',
   postItem: 'Post an item',
   detail: {
     condition: 'Condition',
