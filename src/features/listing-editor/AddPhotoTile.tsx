@@ -40,7 +40,13 @@ export function AddPhotoTile({ isFirst, hasError, onPress }: AddPhotoTileProps):
       ) : (
         <>
           <Icon icon={Camera} size={22} color="foreground-muted" />
-          <Text variant="caption" weight="semibold" color="foreground-muted" numberOfLines={1}>
+          <Text
+            variant="caption"
+            weight="semibold"
+            color="foreground-muted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
+          >
             {t('photos.add')}
           </Text>
         </>

@@ -10,6 +10,7 @@ import { FormTextField } from '@/components/FormTextField';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { SelectField } from '@/components/SelectField';
 import { useCategoryOptions } from '@/features/listings/categories';
+import { useHasLargeText } from '@/lib/useHasLargeText';
 
 import { needsPrice, needsWants } from './listingSchema';
 import { PriceField } from './PriceField';
@@ -27,6 +28,7 @@ export function DetailFields({ form }: { form: ListingForm }): ReactElement {
   const category = useController({ control, name: 'category' });
   const condition = useController({ control, name: 'condition' });
   const categoryOptions = useCategoryOptions();
+  const cellClasses = useHasLargeText() ? 'w-full' : HALF_ROW_CLASSES;
 
   return (
     <>
@@ -45,7 +47,7 @@ export function DetailFields({ form }: { form: ListingForm }): ReactElement {
         />
       </Field>
       <View className="flex-row flex-wrap gap-x-2.5 gap-y-3.5">
-        {needsPrice(type.field.value) && <PriceField form={form} className={HALF_ROW_CLASSES} />}
+        {needsPrice(type.field.value) && <PriceField form={form} className={cellClasses} />}
         <SelectField
           label={t('category.label')}
           placeholder={t('category.placeholder')}
@@ -53,7 +55,7 @@ export function DetailFields({ form }: { form: ListingForm }): ReactElement {
           value={category.field.value}
           onChange={category.field.onChange}
           error={category.fieldState.error?.message}
-          className={HALF_ROW_CLASSES}
+          className={cellClasses}
         />
       </View>
       {needsWants(type.field.value) && (

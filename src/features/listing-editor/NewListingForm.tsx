@@ -77,7 +77,12 @@ export function NewListingForm({ home, currency, onDiscard }: NewListingFormProp
   }
 
   const savedLabel = (
-    <Text variant="secondary" color="foreground-muted" numberOfLines={1}>
+    <Text
+      variant="secondary"
+      color="foreground-muted"
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.2}
+    >
       {t('draft.saved')}
     </Text>
   );

@@ -1,52 +1,20 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import type { NewListing } from '@/api/listings';
-import type { StoredPhoto } from '@/services/photoStore';
-import type { Services } from '@/services/services';
 import { apiMock } from '@/testing/apiMock';
-import { createDeferred } from '@/testing/createDeferred';
-import { createListingFormValues } from '@/testing/createListingFormValues';
-import { createPlace } from '@/testing/createPlace';
 import { pressButton } from '@/testing/forms';
-import { createMockServices } from '@/testing/mockServices';
-import { renderWithProviders } from '@/testing/renderWithProviders';
+import {
+  CAIRO,
+  getPublishRequests,
+  LIBRARY_PHOTO,
+  mockEditorApi,
+  openEditor,
+  publishListing,
+} from '@/testing/listingEditor';
 
 import { useDraftStore } from './draftStore';
-import type { ListingFormValues } from './formValues';
-import { NewListingScreen } from './NewListingScreen';
 
-const CAIRO = { lat: 30.05, lng: 31.24 };
-const JOD = { code: 'JOD', name: 'Jordanian Dinar', nameAr: 'دينار أردني' };
-const EGP = { code: 'EGP', name: 'Egyptian Pound', nameAr: 'جنيه مصري' };
-const USD = { code: 'USD', name: 'US Dollar', nameAr: 'دولار أمريكي' };
-const LIBRARY_PHOTO = { uri: 'file:///IMG_1.HEIC', width: 4032, height: 3024 };
-const PENDING_PHOTO = { fileName: 'lens.jpg', url: null };
-const TWO_PHOTOS = ['a', 'b'].map((name) => ({ fileName: name, url: `/media/${name}.jpg` }));
-let services: Services;
-
-beforeEach(() => {
-  services = createMockServices();
-  apiMock.onGet('/places/nearest').reply(200, createPlace());
-  apiMock
-    .onGet('/places/currencies')
-    .reply(({ params }) => [200, { items: [params.lat === CAIRO.lat ? EGP : JOD, USD] }]);
-  apiMock.onPost('/media').reply(201, { url: '/media/uploaded.jpg' });
-  apiMock.onPost('/listings').reply(201, { id: 'listing-1' });
-});
-
-/** Opens the editor on a valid draft with `overrides`, or with no draft for null. */
-async function openEditor(overrides: Partial<ListingFormValues> | null = {}): Promise<void> {
-  useDraftStore.setState({ draft: overrides && createListingFormValues(overrides) });
-  renderWithProviders(<NewListingScreen />, { services });
-  await screen.findByRole('button', { name: /Change currency/ });
-}
-
-async function publishListing(): Promise<void> {
-  await pressButton('Publish');
-  await waitFor(() => expect(router.replace).toHaveBeenCalledWith('/listings/listing-1'));
-}
+beforeEach(mockEditorApi);
 
 async function moveListingToCairo(): Promise<void> {
   await pressButton(/Jabal Amman/);
@@ -54,15 +22,10 @@ async function moveListingToCairo(): Promise<void> {
   await pressButton('Use this spot');
 }
 
-function getPublishRequests(): NewListing[] {
-  const requests = apiMock.history.post.filter(({ url }) => url === '/listings');
-  return requests.map(({ data }) => JSON.parse(data));
-}
-
 describe('publishing', () => {
   test('sends what the member entered, at their home', async () => {
+    const services = await openEditor(null);
     jest.mocked(services.photoPicker.pickFromLibrary).mockResolvedValue([LIBRARY_PHOTO]);
-    await openEditor(null);
 
     await pressButton('Add photos');
     await pressButton('Choose from gallery');
@@ -120,7 +83,7 @@ describe('publishing', () => {
   });
 
   test('deletes the draft and its files', async () => {
-    await openEditor();
+    const services = await openEditor();
 
     await publishListing();
 
@@ -173,113 +136,6 @@ describe('publishing', () => {
     await pressButton('Publish');
 
     expect(await screen.findByText('This is too short.')).toBeVisible();
-  });
-});
-
-describe('photos', () => {
-  test('a running upload finishes before the listing is sent', async () => {
-    const response = createDeferred<[number, unknown]>();
-    apiMock.onPost('/media').reply(() => response.promise);
-    await openEditor({ photos: [PENDING_PHOTO] });
-    await pressButton('Publish');
-    await screen.findByRole('button', { name: 'Publish', busy: true });
-
-    await act(async () => response.resolve([201, { url: '/media/slow.jpg' }]));
-
-    await waitFor(() => expect(getPublishRequests()[0]?.photoUrls).toEqual(['/media/slow.jpg']));
-  });
-
-  test('publishing is disabled until a picked photo has been compressed', async () => {
-    const storedPhoto = createDeferred<StoredPhoto>();
-    jest.mocked(services.photoPicker.pickFromLibrary).mockResolvedValue([LIBRARY_PHOTO]);
-    jest.mocked(services.photoStore.savePhoto).mockReturnValue(storedPhoto.promise);
-    await openEditor();
-    await pressButton('Add photos');
-    await pressButton('Choose from gallery');
-    await screen.findByRole('button', { name: 'Publish', disabled: true });
-
-    await act(async () => storedPhoto.resolve({ fileName: 'lens.jpg', width: 1600, height: 1200 }));
-
-    expect(screen.getByRole('button', { name: 'Publish' })).toBeEnabled();
-  });
-
-  test('a failed upload blocks publishing', async () => {
-    apiMock.onPost('/media').networkError();
-    await openEditor({ photos: [PENDING_PHOTO] });
-
-    await pressButton('Publish');
-
-    expect(await screen.findByText(/Retry it or remove it/)).toBeVisible();
-    expect(getPublishRequests()).toEqual([]);
-  });
-
-  test('a refused upload names its cause', async () => {
-    apiMock.onPost('/media').reply(422, { code: 'image_corrupt', message: '' });
-
-    await openEditor({ photos: [PENDING_PHOTO] });
-
-    expect(await screen.findByText(/That photo is damaged/)).toBeVisible();
-  });
-
-  test('a failed upload can be retried', async () => {
-    apiMock.onPost('/media').networkError();
-    await openEditor({ photos: [PENDING_PHOTO] });
-    await screen.findByText('Retry');
-
-    apiMock.onPost('/media').reply(201, { url: '/media/uploaded.jpg' });
-    await pressButton(/didn't upload/);
-
-    expect(await screen.findByText('Cover')).toBeVisible();
-  });
-
-  test('a failed upload resumes when the network returns', async () => {
-    apiMock.onPost('/media').networkError();
-    await openEditor({ photos: [PENDING_PHOTO] });
-    await screen.findByText('Retry');
-    act(() => onlineManager.setOnline(false));
-
-    apiMock.onPost('/media').reply(201, { url: '/media/uploaded.jpg' });
-    act(() => onlineManager.setOnline(true));
-
-    expect(await screen.findByText('Cover')).toBeVisible();
-  });
-
-  test('a failed upload can be removed', async () => {
-    apiMock.onPost('/media').networkError();
-    await openEditor({ photos: [...TWO_PHOTOS, PENDING_PHOTO] });
-
-    await screen.findByText('Retry');
-
-    await pressButton('Remove photo 3');
-    await publishListing();
-
-    expect(getPublishRequests()[0]?.photoUrls).toEqual(['/media/a.jpg', '/media/b.jpg']);
-  });
-
-  test('the chosen cover is sent first', async () => {
-    await openEditor({ photos: TWO_PHOTOS });
-
-    await pressButton('Photo 2');
-    await pressButton('Make it the cover');
-    await publishListing();
-
-    expect(getPublishRequests()[0]?.photoUrls).toEqual(['/media/b.jpg', '/media/a.jpg']);
-  });
-
-  test('an expired upload is sent again from the device', async () => {
-    const fieldErrors = { photoUrls: 'upload_not_found' };
-    apiMock
-      .onPost('/listings')
-      .reply(({ data }) =>
-        data.includes('/media/camera.jpg')
-          ? [422, { code: 'validation_failed', message: '', fieldErrors }]
-          : [201, { id: 'listing-1' }],
-      );
-    await openEditor();
-
-    await publishListing();
-
-    expect(getPublishRequests()[1]?.photoUrls).toEqual(['/media/uploaded.jpg']);
   });
 });
 

@@ -64,7 +64,13 @@ export function PhotoTile({
               <View className="rounded-full bg-danger p-1.5">
                 <Icon icon={RotateCw} size={15} color="on-danger" />
               </View>
-              <Text variant="caption" weight="bold" color="on-scrim" numberOfLines={1}>
+              <Text
+                variant="caption"
+                weight="bold"
+                color="on-scrim"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
+              >
                 {t('photos.retry')}
               </Text>
             </View>

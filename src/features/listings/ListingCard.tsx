@@ -10,6 +10,7 @@ import { FavoriteButton } from '@/features/saved/FavoriteButton';
 import { useAccount } from '@/features/session/useAccount';
 import { formatRelativeTime } from '@/lib/dates';
 import { formatDistance, joinDetails } from '@/lib/format';
+import { useHasLargeText } from '@/lib/useHasLargeText';
 
 import { formatListingPrice } from './formatListingPrice';
 import { getBadgeLabel } from './getBadgeLabel';
@@ -25,6 +26,7 @@ export const ListingCard = memo(function ListingCard({ listing }: ListingCardPro
   const { t } = useTranslation('listings');
   const openListing = useOpenListing();
   const isOwner = listing.ownerId === useAccount().id;
+  const lineCount = useHasLargeText() ? 3 : 1;
   const { title, photo, distanceKm } = listing;
   const price = formatListingPrice(listing);
   const details = joinDetails([
@@ -48,13 +50,11 @@ export const ListingCard = memo(function ListingCard({ listing }: ListingCardPro
           <ListingBadge listing={listing} plainTone="surface" />
         </Photo>
         <View className="px-1.5 pb-1 pt-1.5">
-          <Text variant="label" numberOfLines={1}>
-            {price}
-          </Text>
-          <Text variant="compact" numberOfLines={1}>
+          <Text variant="label">{price}</Text>
+          <Text variant="compact" numberOfLines={lineCount}>
             {title}
           </Text>
-          <Text variant="caption" color="foreground-muted" numberOfLines={1}>
+          <Text variant="caption" color="foreground-muted" numberOfLines={lineCount}>
             {details}
           </Text>
         </View>

@@ -37,7 +37,7 @@ export function DetailToolbar({ title, isOpaque, children }: DetailToolbarProps)
           <BackButton />
           <Animated.View aria-hidden pointerEvents="none" style={[{ flex: 1 }, fadeStyle]}>
             {isOpaque && (
-              <Text variant="label" numberOfLines={1}>
+              <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.4}>
                 {title}
               </Text>
             )}
