@@ -20,6 +20,8 @@ import type { useDevicePosition } from './useDevicePosition';
 const MIN_SEARCH_LENGTH = 2;
 const EDGE_MARGIN = 12;
 const SEARCH_BAR_HEIGHT = 52;
+/** Room for a pin that stands at the northern edge of the country view. */
+const PIN_CLEARANCE = 48;
 
 interface LocationMapProps {
   viewport: MapViewport;
@@ -54,7 +56,8 @@ export function LocationMap({
   // Kept after the banner has gone, so that the map does not shift under a dropped pin.
   const [bannerHeight, setBannerHeight] = useState(0);
   const isSearching = searchText.trim().length >= MIN_SEARCH_LENGTH;
-  const controlsHeight = insets.top + EDGE_MARGIN + SEARCH_BAR_HEIGHT + bannerHeight;
+  const bannerClearance = bannerHeight > 0 ? bannerHeight + PIN_CLEARANCE : 0;
+  const controlsHeight = insets.top + EDGE_MARGIN + SEARCH_BAR_HEIGHT + bannerClearance;
 
   function finishChoice(): void {
     setSearchText('');
@@ -87,8 +90,12 @@ export function LocationMap({
       <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={{ flex: 1 }}>
         <View
           pointerEvents="box-none"
-          className="grow gap-2 px-4 pb-3"
-          style={{ paddingTop: insets.top + EDGE_MARGIN, flexShrink: isSearching ? 1 : 0 }}
+          className="grow gap-2 px-4"
+          style={{
+            paddingTop: insets.top + EDGE_MARGIN,
+            paddingBottom: EDGE_MARGIN + (isSearching ? insets.bottom : 0),
+            flexShrink: isSearching ? 1 : 0,
+          }}
         >
           <View pointerEvents="box-none" className="flex-row items-center gap-2.5">
             {onBack && (
@@ -101,6 +108,7 @@ export function LocationMap({
                 placeholder={t('search.placeholder')}
                 value={searchText}
                 onChangeText={setSearchText}
+                maxFontSizeMultiplier={1.4}
               />
             </View>
           </View>
