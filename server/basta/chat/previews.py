@@ -6,8 +6,8 @@ from basta.chat.models import Message, MessageKind
 MAX_PREVIEW_LENGTH = 140
 
 KIND_LABELS: dict[Language, dict[MessageKind, str]] = {
-    "en": {"text": "Message", "photo": "Photo", "location": "Location", "offer": "Offer"},
-    "ar": {"text": "رسالة", "photo": "صورة", "location": "موقع", "offer": "عرض"},
+    "en": {"text": "Message", "photo": "Photo", "location": "Shared a location", "offer": "Offer"},
+    "ar": {"text": "رسالة", "photo": "صورة", "location": "موقع على الخريطة", "offer": "عرض"},
 }
 
 

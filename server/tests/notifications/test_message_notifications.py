@@ -90,4 +90,4 @@ def test_pin_is_described_in_the_recipients_language(seller, buyer_chat, open_se
     buyer_chat.send_message(kind="location", lat=31.9, lng=35.9)
     run_jobs()
 
-    assert list_notifications(seller)[0]["body"] == "موقع"
+    assert list_notifications(seller)[0]["body"] == "موقع على الخريطة"

@@ -23,7 +23,7 @@ export const browse = {
     changeLocation: 'Change location',
   },
   noResults: {
-    title: 'No matches',
+    title: 'No results',
     searchMessage: 'Nothing within {{distance}} matches “{{text}}”.',
     filterMessage: 'Nothing within {{distance}} matches these filters.',
     clear: 'Show everything',
