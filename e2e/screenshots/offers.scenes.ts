@@ -99,7 +99,7 @@ test('swap', { tag: '@main' }, async ({ trade, openApp, t, capture }) => {
   await page.getByRole('button', { name: t('offers:actions.cancel') }).click();
   await expect(page.getByText(t('offers:cancel.title'))).toBeVisible();
   await capture(page, 'offers-cancel');
-  await page.getByRole('button', { name: t('cancel'), exact: true }).click();
+  await page.getByRole('button', { name: t('offers:cancel.keep') }).click();
 
   await buyer.api.patch(`/listings/${listingIds[0]}`, { status: 'completed' });
   await expect(page.getByText(t('reviews:complete.title'))).toBeVisible();

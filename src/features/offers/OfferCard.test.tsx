@@ -153,6 +153,15 @@ describe('decisions', () => {
     expect(await screen.findByText('Deal cancelled')).toBeOnTheScreen();
   });
 
+  test('keeping a deal sends nothing', async () => {
+    await renderOffer({ status: 'accepted' });
+    await pressButton('Cancel deal');
+
+    await pressButton('Keep the deal');
+
+    expect(apiMock.history.post).toEqual([]);
+  });
+
   test("completing changes only the viewer's listings", async () => {
     apiMock.onPatch().reply(200, createListing());
     await renderOffer({

@@ -51,6 +51,9 @@ async function expectSentTerms(terms: Partial<OfferTerms>, path?: string): Promi
   await waitFor(() => expect(getSentTerms(path)).toEqual([expect.objectContaining(terms)]));
 }
 
+// FlatList renders from a timer, which must fire inside `act`.
+beforeEach(() => void jest.useFakeTimers());
+
 describe('price offer', () => {
   test('converts Arabic digits to minor units', async () => {
     await renderSheet();

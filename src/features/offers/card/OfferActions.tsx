@@ -80,6 +80,7 @@ export function OfferActions({ offer }: OfferActionsProps): ReactElement {
         title={t('cancel.title')}
         message={t(`cancel.messages.${offer.kind}`)}
         confirmLabel={t('cancel.confirm')}
+        cancelLabel={t('cancel.keep')}
         isDestructive
         onConfirm={() => {
           closeSheet();

@@ -79,6 +79,7 @@ export const offers = {
       swap: 'All the items go back in Browse, and the other member is told.',
     },
     confirm: 'Yes, cancel the deal',
+    keep: 'Keep the deal',
   },
   complete: {
     action: 'Mark completed',
