@@ -52,7 +52,7 @@ export function ConversationOfferButton({
         />
       )}
       <Sheet isOpen={openSheet === 'current'} onClose={closeSheet} title={t('current.title')}>
-        {latestOffer && <OfferCard offerId={latestOffer.id} onNavigate={closeSheet} />}
+        {latestOffer && <OfferCard offerId={latestOffer.id} />}
       </Sheet>
       <OfferSheet
         isOpen={openSheet === 'new'}

@@ -16,12 +16,10 @@ interface OfferCardProps {
   offerId: string;
   /** Shown after the time. */
   trailing?: ReactNode;
-  /** Called before the card opens one of its listings. */
-  onNavigate?: () => void;
 }
 
 /** An offer with its terms, its status and the viewer's actions. */
-export function OfferCard({ offerId, trailing, onNavigate }: OfferCardProps): ReactElement {
+export function OfferCard({ offerId, trailing }: OfferCardProps): ReactElement {
   const query = useOffer(offerId);
   const offer = query.data;
 
@@ -38,7 +36,7 @@ export function OfferCard({ offerId, trailing, onNavigate }: OfferCardProps): Re
             </Text>
             {trailing}
           </View>
-          <OfferTermsView offer={offer} onNavigate={onNavigate} />
+          <OfferTermsView offer={offer} />
           <OfferStatusLine offer={offer} />
           <OfferActions offer={offer} />
         </>

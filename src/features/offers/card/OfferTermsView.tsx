@@ -16,11 +16,10 @@ const LIVE_STATUSES: Offer['status'][] = ['pending', 'accepted', 'completed'];
 
 interface OfferTermsViewProps {
   offer: Offer;
-  onNavigate?: () => void;
 }
 
 /** A swap that ended without a deal shrinks to one row, so that the current offer stands out. */
-export function OfferTermsView({ offer, onNavigate }: OfferTermsViewProps): ReactElement {
+export function OfferTermsView({ offer }: OfferTermsViewProps): ReactElement {
   const router = useRouter();
   const { give, get } = getOfferSides(offer, useAccount().id);
   const { currency, sellerItem } = offer;
@@ -31,10 +30,7 @@ export function OfferTermsView({ offer, onNavigate }: OfferTermsViewProps): Reac
     title: formatOfferSide(side, currency),
     links: side.items.map((item) => ({
       label: item.title,
-      onPress: () => {
-        onNavigate?.();
-        router.navigate(`/listings/${item.listingId}`);
-      },
+      onPress: () => router.navigate(`/listings/${item.listingId}`),
     })),
   });
 
