@@ -13,6 +13,7 @@ import { Field } from '@/components/Field';
 import { FormTextField } from '@/components/FormTextField';
 import { ListGroup } from '@/components/ListGroup';
 import { RadioRow } from '@/components/RadioRow';
+import { Sheet, type SheetState } from '@/components/Sheet';
 import { showToast } from '@/components/toastStore';
 import { countCodePoints } from '@/lib/text';
 
@@ -20,12 +21,12 @@ import { REPORT_REASONS, type ReportTarget } from './reportReasons';
 
 const MAX_DETAILS_LENGTH = 1000;
 
-interface ReportFormProps {
+interface ReportSheetProps extends SheetState {
   target: ReportTarget;
-  onSent: () => void;
 }
 
-export function ReportForm({ target, onSent }: ReportFormProps): ReactElement {
+/** The form outlives the sheet's content, so that closing the sheet loses no text. */
+export function ReportSheet({ target, isOpen, onClose }: ReportSheetProps): ReactElement {
   const { t } = useTranslation('safety');
   const schema = z.object({
     reason: z.enum(REPORT_REASONS, t('report.reasonRequired')),
@@ -37,7 +38,7 @@ export function ReportForm({ target, onSent }: ReportFormProps): ReactElement {
         t('report.detailsTooLong', { maxLength: MAX_DETAILS_LENGTH }),
       ),
   });
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { details: '' },
   });
@@ -46,13 +47,19 @@ export function ReportForm({ target, onSent }: ReportFormProps): ReactElement {
     mutationFn: createReport,
     onSuccess: () => {
       showToast(t('report.done'), 'success');
-      onSent();
+      onClose();
+      reset();
     },
   });
   const submitForm = handleSubmit((values) => mutation.mutate({ ...target, ...values }));
 
   return (
-    <>
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t(`report.titles.${target.targetType}`)}
+      description={t(target.targetType === 'message' ? 'report.messageNote' : 'report.note')}
+    >
       <Field label={t('report.reason')} error={reason.fieldState.error?.message}>
         <View role="radiogroup" aria-label={t('report.reason')}>
           <ListGroup>
@@ -74,6 +81,6 @@ export function ReportForm({ target, onSent }: ReportFormProps): ReactElement {
         isBusy={mutation.isPending}
         onPress={() => void submitForm()}
       />
-    </>
+    </Sheet>
   );
 }

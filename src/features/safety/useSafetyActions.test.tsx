@@ -49,6 +49,18 @@ describe('reporting', () => {
     });
   });
 
+  it('keeps the details when the sheet is closed and opened again', async () => {
+    renderWithProviders(<Menu />);
+    await pressButton('Report listing');
+    fireEvent.changeText(screen.getByLabelText(/Anything to add/), 'Asked for a deposit');
+
+    fireEvent(screen.getByLabelText(/Anything to add/), 'close');
+    await waitFor(() => expect(screen.queryByLabelText(/Anything to add/)).toBeNull());
+    await pressButton('Report listing');
+
+    expect(screen.getByDisplayValue('Asked for a deposit')).toBeOnTheScreen();
+  });
+
   it('requires a reason', async () => {
     renderWithProviders(<Menu />);
     await pressButton('Report listing');

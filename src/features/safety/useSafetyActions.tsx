@@ -55,7 +55,12 @@ export function useSafetyActions({
     ],
     sheets: (
       <>
-        <ReportSheet target={target} isOpen={openSheet === 'report'} onClose={closeSheet} />
+        <ReportSheet
+          key={target.targetId}
+          target={target}
+          isOpen={openSheet === 'report'}
+          onClose={closeSheet}
+        />
         <BlockSheet
           member={member}
           isOpen={openSheet === 'block'}
