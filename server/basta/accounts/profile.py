@@ -56,8 +56,12 @@ def find_default_home_label(user: User) -> str | None:
 def update_preferences(
     session: Session, user: User, changes: UpdatePreferencesRequest
 ) -> Preferences:
+    """A home label that the member has not edited follows the language."""
+    has_default_label = user.home_label == find_default_home_label(user)
     for name, value in changes.model_dump(exclude_none=True, by_alias=False).items():
         setattr(user.preferences, name, value)
+    if has_default_label:
+        user.home_label = find_default_home_label(user)
     user.preferences.updated_at = get_current_time()
     session.flush()
     return user.preferences

@@ -44,6 +44,15 @@ def test_home_label_is_editable(seller):
     assert patch_account(seller, **CAIRO, homeLabel="Home").json["homeLabel"] == "Home"
 
 
+@pytest.mark.parametrize(("label", "expected_label"), [("Cairo", "القاهرة"), ("Home", "Home")])
+def test_only_a_default_home_label_follows_the_language(seller, label, expected_label):
+    patch_account(seller, **CAIRO, homeLabel=label)
+
+    seller.put("/preferences", json={"language": "ar"})
+
+    assert seller.get("/account").json["homeLabel"] == expected_label
+
+
 def test_blank_home_label_restores_the_default(seller):
     patch_account(seller, **CAIRO, homeLabel="Home")
 

@@ -3,6 +3,8 @@ import { useEffect } from 'react';
 
 import { savePreferences } from '@/api/account';
 import { useIsAppInForeground } from '@/api/deviceState';
+import { queryClient } from '@/api/queryClient';
+import { profileKeys } from '@/features/profile/queryKeys';
 import { getAccount, useSessionStore } from '@/features/session/sessionStore';
 import { useIsOnline } from '@/lib/useIsOnline';
 
@@ -31,6 +33,8 @@ export function usePreferencesSync(): void {
       if (savedPreferences.userId !== getAccount()?.id) return;
       applyServerPreferences(savedPreferences);
       confirmChanges(sentChanges);
+      // The server translates a home label that the member has not edited.
+      if (sentChanges.language) void queryClient.resetQueries({ queryKey: profileKeys.account });
     },
   });
 
