@@ -16,9 +16,9 @@ const SheetTextInput = BottomSheetTextInput as ComponentType<InputProps>;
 /** The bare text input, with the theme's font and colors. It fills the row that contains it. */
 export function Input({ style, ...props }: InputProps): ReactElement {
   const { colors } = useTheme();
-  // A sheet moves above the keyboard only for its own input component, which needs native handles.
+  // A sheet moves above the keyboard only for its own input component.
   const isInSheet = useBottomSheetInternal(true) !== null;
-  const Component = isInSheet && Platform.OS !== 'web' ? SheetTextInput : TextInput;
+  const Component = isInSheet ? SheetTextInput : TextInput;
   const script = containsArabic(props.value || props.placeholder || '') ? 'arabic' : 'latin';
   const weight = props.value && !props.multiline ? 'semibold' : 'regular';
   const accentColor = colors['primary-text'];
