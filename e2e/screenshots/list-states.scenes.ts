@@ -31,7 +31,9 @@ for (const { name, pathname, apiPath } of LISTS) {
     await capture(page, `${name}-error`);
 
     await page.context().setOffline(true);
-    await expect(page.getByText(t('offline.bar')).first()).toBeVisible();
+    await expect(
+      page.getByText(t('offline.bar'), { exact: true }).filter({ visible: true }),
+    ).toBeVisible();
     await capture(page, `${name}-offline`);
   });
 }

@@ -18,7 +18,7 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
-  home: ({}, provide, { workerIndex }) => provide(takeIsolatedPoint(workerIndex)),
+  home: ({}, provide) => provide(takeIsolatedPoint()),
 
   createMember: ({ home }, provide) => provide((options) => registerMember({ home, ...options })),
 
